@@ -1,0 +1,1 @@
+export { loadCatalogue, readCatalogueSource } from './loadCatalogue';
