@@ -1,0 +1,41 @@
+import type { CatalogueEntries, RecordKind, SyncRecord } from '@rootling/domain';
+import type { Generated, Kysely } from 'kysely';
+
+export interface Tables {
+  catalogue_entries: { collection: keyof CatalogueEntries; id: string; entry: unknown; edit_revision: number | null };
+  catalogue_state: { source_hash: string; revision: number };
+  users: {
+    uid: Generated<string>;
+    email: string | null;
+    apple_subject: string | null;
+    handle: string;
+    rating: Generated<number>;
+    premium: Generated<boolean>;
+    sync_revision: Generated<number>;
+    created_at: Generated<Date>;
+  };
+  sessions: { token_hash: string; uid: string; expires_at: Date };
+  sign_in_requests: {
+    token_hash: string;
+    email: string;
+    code_hash: string;
+    code_attempt_count: Generated<number>;
+    expires_at: Date;
+  };
+  follows: { follower_uid: string; followee_uid: string; created_at: Generated<Date> };
+  study_records: {
+    uid: string;
+    kind: RecordKind;
+    key: string;
+    value: SyncRecord['value'];
+    updated_at: number;
+    change_id: string;
+    provisional: boolean;
+    revision: number;
+  };
+  ai_requests: { uid: string; day: string; count: number };
+  weekly_points: { uid: string; week_start: string; points: number };
+  rate_limits: { key: string; points: number; expire: number | null };
+}
+
+export type Database = Kysely<Tables>;
