@@ -33,7 +33,7 @@ export interface RecordVersion {
   updatedAt: number;
   /** Unique to one local change, so that the server recognises a retry. */
   changeId: string;
-  /** A provisional record, such as a card that was only met, fills a gap but never replaces another record. */
+  /** A provisional record, such as a card that was only met, fills a gap but never replaces another value. */
   provisional: boolean;
 }
 
@@ -43,10 +43,11 @@ export type SyncRecord<Kind extends RecordKind = RecordKind> = {
 }[Kind];
 
 /** The one merge rule, used by the app and the server. On a tie the current version stays. */
-export function shouldReplace(current: RecordVersion | undefined, incoming: RecordVersion): boolean {
+export function shouldReplace(current: SyncRecord | undefined, incoming: SyncRecord): boolean {
   if (!current) return true;
-  if (incoming.provisional) return false;
-  return current.provisional || incoming.updatedAt > current.updatedAt;
+  const involvesDeletion = current.value === null || incoming.value === null;
+  if (!involvesDeletion && (current.provisional || incoming.provisional)) return !incoming.provisional;
+  return incoming.updatedAt > current.updatedAt;
 }
 
 /** A local change is always stamped later than the version it replaces, even when the device's clock is behind. */

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { createThemedStyles, useTheme } from '../ThemeContext';
+import type { Tone } from '../themes';
+import { radii, shadows, spacing } from '../tokens';
+import { Column, type LayoutProps } from './Layout';
+
+interface CardProps extends LayoutProps {
+  kind?: 'raised' | 'study' | 'inset';
+  /** Fills the card with a tone instead of the surface colour. */
+  tone?: Tone;
+}
+
+export function Card({ kind = 'raised', tone, style, ...props }: CardProps): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  return <Column style={[styles[kind], tone && { backgroundColor: tones[tone].fill }, style]} {...props} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  raised: { backgroundColor: colors.card, borderRadius: radii.card, padding: spacing.lg, boxShadow: shadows.card },
+  study: { backgroundColor: colors.card, borderRadius: radii.studyCard, padding: spacing.xl, boxShadow: shadows.studyCard },
+  inset: { backgroundColor: colors.inset, borderRadius: radii.row, padding: spacing.md },
+}));

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { createThemedStyles } from '../ThemeContext';
+import { spacing } from '../tokens';
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  confirmButton: ButtonProps;
+  cancelLabel: string;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+/** A question with two answers, open for as long as it is rendered. */
+export function Dialog({ title, message, confirmButton, cancelLabel, onCancel, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Card kind="study" style={styles.dialog}>
+            <Text variant="heading" role="heading">{title}</Text>
+            <Text color="neutral">{message}</Text>
+            {children}
+            <Button {...confirmButton} />
+            <Button kind="text" label={cancelLabel} onPress={onCancel} />
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  content: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: spacing.xl },
+  dialog: { width: '100%', maxWidth: 400 },
+}));
