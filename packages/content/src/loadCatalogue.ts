@@ -41,7 +41,7 @@ export function readCatalogueSource(directory: string = CONTENT_DIRECTORY): Cata
       const word = parseWord(block);
       entries.words.push(word);
       blocks.words.push(block);
-      if (block.fields.get('parts') === word.id) {
+      if (block.fields.get('parts') === word.lemma) {
         entries.morphemes.push(deriveOwnRoot(word, block.fields.get('note')));
         blocks.morphemes.push(block);
       } else if (block.fields.has('note')) {
@@ -61,7 +61,7 @@ export function readCatalogueSource(directory: string = CONTENT_DIRECTORY): Cata
     block.syntaxErrors.map((reason) => `${block.location}: ${block.id}: ${reason}`),
   );
   const entryProblems = validateCatalogue(entries).map(({ collection, id, reason }) => {
-    const locations = blocks[collection].filter((block) => block.id === id).map((block) => block.location);
+    const locations = blocks[collection].filter((block) => block.id.toLowerCase() === id.toLowerCase()).map((block) => block.location);
     return `${locations.join(', ')}: ${id}: ${reason}`;
   });
   return { entries, problems: [...syntaxProblems, ...entryProblems] };

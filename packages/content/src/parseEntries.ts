@@ -73,7 +73,7 @@ function getFormFromId(morphemeId: string): string {
 function parseSegment(token: string): Segment {
   if (token.startsWith('(')) return { text: token.slice(1, -1) };
   const [text = '', morphemeId] = token.split('=');
-  return morphemeId ? { text, morphemeId } : { text: getFormFromId(token), morphemeId: token };
+  return morphemeId ? { text, morphemeId } : { text: getFormFromId(token), morphemeId: token.toLowerCase() };
 }
 
 function parseOriginStep(step: string): OriginStep {
@@ -87,7 +87,7 @@ export function parseWord(block: SourceBlock): Word {
   const origin = block.fields.get('origin');
   if (!origin) block.syntaxErrors.push('field "origin" is missing; write "origin: unknown" if there is none');
   return {
-    id: block.id,
+    id: block.id.toLowerCase(),
     lemma: block.id,
     ipa: ipa.replaceAll('g', 'ɡ'),
     pos: pos as PartOfSpeech,
@@ -110,7 +110,7 @@ export function parseWord(block: SourceBlock): Word {
 export function deriveOwnRoot(word: Word, note: string | undefined): Morpheme {
   return {
     id: word.id,
-    form: word.lemma,
+    form: word.id,
     kind: 'root',
     variants: [],
     originLang: word.origin[0]?.lang ?? 'en',

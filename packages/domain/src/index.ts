@@ -16,6 +16,7 @@ export * from './quiz/gradeQuiz';
 export * from './quiz/types';
 export * from './random';
 export * from './search/findWords';
+export * from './search/matchWordList';
 export * from './search/SearchIndex';
 export * from './study/log';
 export * from './study/newWords';

@@ -19,6 +19,11 @@ export const fontFaces = {
 
 /** Returns true once text can be drawn. A browser redraws text when its font arrives, so it need not wait. */
 export function useBundledFonts(): boolean {
-  const [isLoaded, error] = useFonts({ NotoSans_400Regular, NotoSans_400Regular_Italic, NotoSans_700Bold, ...Ionicons.font });
+  const [isLoaded, error] = useFonts({
+    NotoSans_400Regular,
+    NotoSans_400Regular_Italic,
+    NotoSans_700Bold,
+    ...Ionicons.font,
+  });
   return isLoaded || error !== null || Platform.OS === 'web';
 }

@@ -9,7 +9,10 @@ export interface ToneColors {
 
 export interface Theme {
   isDark: boolean;
-  colors: Record<'page' | 'card' | 'inset' | 'hairline' | 'track' | 'outline' | 'text' | 'onAction' | 'accent' | 'backdrop', string>;
+  colors: Record<
+    'page' | 'card' | 'inset' | 'hairline' | 'track' | 'outline' | 'text' | 'onAction' | 'accent' | 'backdrop',
+    string
+  >;
   tones: Record<Tone, ToneColors>;
   /** From the least to the most activity. */
   heatScale: string[];
@@ -17,7 +20,18 @@ export interface Theme {
 
 export const lightTheme: Theme = {
   isDark: false,
-  colors: { page: '#F8FAFC', card: '#FFFFFF', inset: '#F1F5F9', hairline: '#E2E8F0', track: '#CBD5E1', outline: '#64748B', text: '#1E293B', onAction: '#FFFFFF', accent: '#2196F3', backdrop: 'rgba(0, 0, 0, 0.5)' },
+  colors: {
+    page: '#F8FAFC',
+    card: '#FFFFFF',
+    inset: '#F1F5F9',
+    hairline: '#E2E8F0',
+    track: '#CBD5E1',
+    outline: '#64748B',
+    text: '#1E293B',
+    onAction: '#FFFFFF',
+    accent: '#2196F3',
+    backdrop: 'rgba(0, 0, 0, 0.5)',
+  },
   tones: {
     neutral: { text: '#475569', fill: '#F1F5F9', border: '#CBD5E1' },
     action: { text: '#1565C0', fill: '#E3F2FD', border: '#1565C0' },
@@ -33,7 +47,18 @@ export const lightTheme: Theme = {
 
 export const darkTheme: Theme = {
   isDark: true,
-  colors: { page: '#0F172A', card: '#1E293B', inset: '#334155', hairline: '#334155', track: '#475569', outline: '#94A3B8', text: '#F1F5F9', onAction: '#0F172A', accent: '#42A5F5', backdrop: 'rgba(0, 0, 0, 0.65)' },
+  colors: {
+    page: '#0F172A',
+    card: '#1E293B',
+    inset: '#334155',
+    hairline: '#334155',
+    track: '#475569',
+    outline: '#94A3B8',
+    text: '#F1F5F9',
+    onAction: '#0F172A',
+    accent: '#42A5F5',
+    backdrop: 'rgba(0, 0, 0, 0.65)',
+  },
   tones: {
     neutral: { text: '#CBD5E1', fill: '#334155', border: '#475569' },
     action: { text: '#64B5F6', fill: '#12304F', border: '#64B5F6' },

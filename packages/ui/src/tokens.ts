@@ -17,6 +17,7 @@ export const typeScale = {
   body: { fontSize: 16, lineHeight: 23, isBold: false },
   small: { fontSize: 14, lineHeight: 20, isBold: false },
   caption: { fontSize: 12, lineHeight: 17, isBold: false },
+  tab: { fontSize: 11, lineHeight: 15, isBold: false },
 } as const;
 
 export const MOTION_DURATION_MS = 300;

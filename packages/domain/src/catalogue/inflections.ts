@@ -20,9 +20,9 @@ function listRegularInflections(spelling: string): string[] {
   return [`${spelling}s`, ...stems.flatMap((stem) => endings.map((ending) => stem + ending))];
 }
 
-/** The lemma and its British spellings. */
+/** The lemma and its British spellings, in lower case. */
 export function listSpellings(word: Word): string[] {
-  return [word.lemma, ...(word.spellings ?? [])];
+  return [word.id, ...(word.spellings ?? [])];
 }
 
 /** Every string that counts as a use of `word`. It over-generates, so use it to recognise text and never to show it. */

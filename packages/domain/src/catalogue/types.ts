@@ -63,6 +63,7 @@ export interface OriginStep {
 }
 
 export interface Word {
+  /** The lemma in lower case. */
   id: string;
   lemma: string;
   ipa: string;

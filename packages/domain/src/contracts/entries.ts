@@ -43,7 +43,7 @@ export const wordSchema: z.ZodType<Word> = z
     lemma: z
       .string()
       .max(40)
-      .regex(/^[a-z]+$/, 'must consist of lower-case letters'),
+      .regex(/^[A-Za-z][a-z]*$/, 'must consist of letters, of which only the first may be a capital'),
     ipa: z
       .string()
       .max(60)

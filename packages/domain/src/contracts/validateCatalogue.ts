@@ -22,7 +22,7 @@ type MorphemeIndex = ReadonlyMap<string, Morpheme>;
 function* checkWord(word: Word, morphemes: MorphemeIndex): Generator<string> {
   const spelled = word.segments.map((segment) => segment.text).join('');
   if (spelled !== word.lemma) yield `segments spell "${spelled}", expected "${word.lemma}"`;
-  if (word.id !== word.lemma) yield `id must equal the lemma "${word.lemma}"`;
+  if (word.id !== word.lemma.toLowerCase()) yield `id must be the lemma "${word.lemma}" in lower case`;
 
   const segmentIds = word.segments.flatMap((segment) => segment.morphemeId ?? []);
   if (segmentIds.join() !== word.morphemeIds.join())
@@ -36,7 +36,7 @@ function* checkWord(word: Word, morphemes: MorphemeIndex): Generator<string> {
 
   const syllableCount = word.ipa.match(/[aeɔ]ɪ|[ao]ʊ|[aeiouɑæɔəɛɜɪʊʌ]/g)?.length ?? 0;
   if (syllableCount > 1 && !word.ipa.includes('ˈ')) yield `ipa "${word.ipa}" has no primary stress mark`;
-  if (tokenizeLatinWords(word.definition.en).includes(word.lemma)) yield 'definition.en contains the lemma';
+  if (tokenizeLatinWords(word.definition.en).includes(word.id)) yield 'definition.en contains the lemma';
 
   const forms = listWordForms(word);
   if (!tokenizeLatinWords(word.example).some((token) => forms.includes(token)))

@@ -51,12 +51,14 @@ function createMorphemeQuestion(
   word: Word,
   { catalogue, language, random }: QuestionContext,
 ): MorphemeQuestion | undefined {
+  // In a one-part word the prompt would show the whole word, but the answer would be its root's older meaning.
+  if (word.morphemeIds.length < 2) return undefined;
   // A suffix mostly marks the part of speech, so it is asked about only when no root or prefix can be.
   const parts = shuffleItems(catalogue.listParts(word), random).sort(
     (first, second) => Number(first.kind === 'suffix') - Number(second.kind === 'suffix'),
   );
   for (const morpheme of parts.filter((part) => !isOwnRoot(part))) {
-    const promptSpellings = [word.lemma, morpheme.form, ...word.segments.map((segment) => segment.text)];
+    const promptSpellings = [word.id, morpheme.form, ...word.segments.map((segment) => segment.text)];
     const createOption = ({ id, meaning }: Morpheme): QuestionOption => ({
       id,
       text: removeRevealingGlosses(localizeText(meaning, language), promptSpellings),
@@ -84,7 +86,7 @@ function createBuildQuestion(word: Word, { catalogue, language, random }: Questi
   if (parts.length < 2) return undefined;
 
   // A spare tile that occurs in the word or in a synonym could build a second right answer.
-  const rightAnswers = [word.lemma, ...(word.synonymIds ?? [])];
+  const rightAnswers = [word.id, ...(word.synonymIds ?? [])];
   const tiles = [...word.segments];
   for (const { kind } of [...parts, ...parts].slice(0, DISTRACTOR_COUNT)) {
     for (const { id, form } of iterateShuffled(catalogue.listMorphemesByKind(kind), random)) {

@@ -25,8 +25,8 @@ export function areWordsConfusable(catalogue: Catalogue, first: Word, second: Wo
   return (
     areNearSynonyms(first, second) ||
     haveOverlappingGloss(first.definition, second.definition, language) ||
-    tokenizeLatinWords(first.definition.en).includes(second.lemma) ||
-    tokenizeLatinWords(second.definition.en).includes(first.lemma) ||
+    tokenizeLatinWords(first.definition.en).includes(second.id) ||
+    tokenizeLatinWords(second.definition.en).includes(first.id) ||
     catalogue.listRoots(first).some((root) => second.morphemeIds.includes(root.id))
   );
 }

@@ -48,7 +48,7 @@ export function isResponseCorrect(question: Question, response: QuestionResponse
     case 'morpheme':
       return response === question.answerIndex;
     case 'build':
-      return response === question.wordId;
+      return String(response).toLowerCase() === question.wordId;
     case 'spell':
       return question.acceptedSpellings.includes(normalizeSpelling(String(response)));
   }

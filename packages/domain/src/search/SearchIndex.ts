@@ -22,7 +22,7 @@ export interface SearchResults {
 
 export interface LookupResult {
   word: Word | null;
-  /** Lemmas that the text may be an inflection or a misspelling of. */
+  /** Lower-case lemmas that the text may be an inflection or a misspelling of. */
   suggestions: string[];
 }
 
@@ -121,7 +121,7 @@ export class SearchIndex {
       word,
       suggestions: removeDuplicates(candidates)
         .slice(0, MAX_SUGGESTIONS)
-        .map(({ lemma }) => lemma),
+        .map(({ id }) => id),
     };
   }
 

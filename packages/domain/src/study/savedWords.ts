@@ -29,7 +29,7 @@ export function isCustomWordId(wordId: string): boolean {
   return wordId.startsWith(CUSTOM_ID_PREFIX);
 }
 
-/** A catalogue word's id is its lemma, so every headword can be read from the id alone. */
+/** The headword in lower case, which every word id contains. */
 export function getHeadword(wordId: string): string {
   return isCustomWordId(wordId) ? wordId.slice(CUSTOM_ID_PREFIX.length) : wordId;
 }

@@ -5,7 +5,12 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-const TONE_ICONS = { action: 'information-circle', success: 'checkmark-circle', warning: 'alert-circle', danger: 'alert-circle' } as const;
+const TONE_ICONS = {
+  action: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'alert-circle',
+} as const;
 
 interface BannerProps {
   message: string;

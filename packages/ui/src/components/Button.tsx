@@ -18,17 +18,39 @@ export interface ButtonProps {
   isLoading?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, isCompact, isFlexible, isDisabled, isLoading }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  isCompact,
+  isFlexible,
+  isDisabled,
+  isLoading,
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   const color = kind === 'primary' || kind === 'danger' ? 'onAction' : 'action';
   return (
-    <Touchable onPress={onPress} disabled={isDisabled || isLoading} aria-busy={isLoading} style={[styles.button, styles[kind], isCompact && styles.compact, isFlexible && styles.flexible, isDisabled && styles.disabled]}>
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled || isLoading}
+      aria-busy={isLoading}
+      style={[
+        styles.button,
+        styles[kind],
+        isCompact && styles.compact,
+        isFlexible && styles.flexible,
+        isDisabled && styles.disabled,
+      ]}
+    >
       {isLoading ? (
         <Spinner label={label} color={color} />
       ) : (
         <>
           {icon && <Icon name={icon} size={20} color={color} />}
-          <Text variant={isCompact ? 'small' : 'body'} face="bold" color={color} isCentered>{label}</Text>
+          <Text variant={isCompact ? 'small' : 'body'} face="bold" color={color} isCentered>
+            {label}
+          </Text>
         </>
       )}
     </Touchable>
@@ -36,7 +58,16 @@ export function Button({ label, onPress, kind = 'primary', icon, isCompact, isFl
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.button, maxWidth: '100%', paddingHorizontal: spacing.xl, paddingVertical: spacing.xs, borderRadius: radii.pill },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
   primary: { backgroundColor: tones.action.text },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: tones.action.border },
   danger: { backgroundColor: tones.danger.text },

@@ -18,6 +18,11 @@ export function Card({ kind = 'raised', tone, style, ...props }: CardProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   raised: { backgroundColor: colors.card, borderRadius: radii.card, padding: spacing.lg, boxShadow: shadows.card },
-  study: { backgroundColor: colors.card, borderRadius: radii.studyCard, padding: spacing.xl, boxShadow: shadows.studyCard },
+  study: {
+    backgroundColor: colors.card,
+    borderRadius: radii.studyCard,
+    padding: spacing.xl,
+    boxShadow: shadows.studyCard,
+  },
   inset: { backgroundColor: colors.inset, borderRadius: radii.row, padding: spacing.md },
 }));

@@ -14,7 +14,9 @@ export function Chip({ children, isSelected, ...props }: ChipProps): ReactElemen
   const styles = useStyles();
   return (
     <Touchable style={[styles.chip, isSelected && styles.selected]} {...props}>
-      <Text variant="small" face={isSelected ? 'bold' : 'regular'} color={isSelected ? 'action' : 'text'}>{children}</Text>
+      <Text variant="small" face={isSelected ? 'bold' : 'regular'} color={isSelected ? 'action' : 'text'}>
+        {children}
+      </Text>
     </Touchable>
   );
 }
@@ -27,11 +29,23 @@ interface ChipGroupProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function ChipGroup<Value extends string | number>({ label, values, selectedValue, getLabel, onSelect }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value extends string | number>({
+  label,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: ChipGroupProps<Value>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} isWrapping>
       {values.map((value) => (
-        <Chip key={value} role="radio" aria-checked={value === selectedValue} isSelected={value === selectedValue} onPress={() => onSelect(value)}>
+        <Chip
+          key={value}
+          role="radio"
+          aria-checked={value === selectedValue}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        >
           {getLabel(value)}
         </Chip>
       ))}
@@ -40,6 +54,15 @@ export function ChipGroup<Value extends string | number>({ label, values, select
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  chip: { alignItems: 'center', maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.inset },
+  chip: {
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.inset,
+  },
   selected: { borderColor: tones.action.border, backgroundColor: tones.action.fill },
 }));

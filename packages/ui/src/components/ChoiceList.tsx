@@ -17,18 +17,37 @@ export interface ChoiceListProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function ChoiceList<Value extends string | number>({ label, choices, selectedValue, onSelect }: ChoiceListProps<Value>): ReactElement {
+export function ChoiceList<Value extends string | number>({
+  label,
+  choices,
+  selectedValue,
+  onSelect,
+}: ChoiceListProps<Value>): ReactElement {
   return (
     <Column gap="sm" role="radiogroup" aria-label={label}>
       {choices.map((choice) => {
         const isSelected = choice.value === selectedValue;
         return (
-          <OutlinedRow key={choice.value} role="radio" aria-checked={isSelected} tone={isSelected ? 'action' : undefined} onPress={() => onSelect(choice.value)}>
+          <OutlinedRow
+            key={choice.value}
+            role="radio"
+            aria-checked={isSelected}
+            tone={isSelected ? 'action' : undefined}
+            onPress={() => onSelect(choice.value)}
+          >
             <Column gap="none" isFlexible>
               <Text face={isSelected || choice.detail ? 'bold' : 'regular'}>{choice.label}</Text>
-              {choice.detail ? <Text variant="small" color="neutral">{choice.detail}</Text> : null}
+              {choice.detail ? (
+                <Text variant="small" color="neutral">
+                  {choice.detail}
+                </Text>
+              ) : null}
             </Column>
-            <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isSelected ? 'action' : 'neutral'} />
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={24}
+              color={isSelected ? 'action' : 'neutral'}
+            />
           </OutlinedRow>
         );
       })}

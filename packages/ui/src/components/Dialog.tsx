@@ -19,11 +19,20 @@ interface DialogProps {
 export function Dialog({ title, message, confirmButton, cancelLabel, onCancel, children }: DialogProps): ReactElement {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Card kind="study" style={styles.dialog}>
-            <Text variant="heading" role="heading">{title}</Text>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
             <Text color="neutral">{message}</Text>
             {children}
             <Button {...confirmButton} />

@@ -22,8 +22,14 @@ export function EmptyState({ icon, title, message, tone = 'action', children }: 
       <View style={[styles.disc, useToneStyle(tone)]}>
         <Icon name={icon} size={44} color={tone} />
       </View>
-      <Text variant="lead" face="bold" role="heading" isCentered>{title}</Text>
-      {message ? <Text color="neutral" isCentered>{message}</Text> : null}
+      <Text variant="lead" face="bold" role="heading" isCentered>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="neutral" isCentered>
+          {message}
+        </Text>
+      ) : null}
       {children ? <Column style={styles.actions}>{children}</Column> : null}
     </Column>
   );

@@ -17,12 +17,25 @@ export function Figures({ figures }: { figures: Figure[] }): ReactElement {
   return (
     <Row gap="none" align="stretch">
       {figures.map(({ value, label, icon }, index) => (
-        <Column key={label} accessible role="group" aria-label={`${value} ${label}`} gap="none" align="center" isFlexible style={[styles.figure, index > 0 && styles.divided]}>
+        <Column
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${value} ${label}`}
+          gap="none"
+          align="center"
+          isFlexible
+          style={[styles.figure, index > 0 && styles.divided]}
+        >
           <Row gap="xs">
             {icon && <Icon name={icon} color="warning" />}
-            <Text variant={value.length > 5 ? 'lead' : 'title'} face="bold" style={styles.value}>{value}</Text>
+            <Text variant={value.length > 5 ? 'lead' : 'title'} face="bold" style={styles.value}>
+              {value}
+            </Text>
           </Row>
-          <Text variant="caption" color="neutral" isCentered>{label}</Text>
+          <Text variant="caption" color="neutral" isCentered>
+            {label}
+          </Text>
         </Column>
       ))}
     </Row>

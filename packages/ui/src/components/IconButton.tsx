@@ -15,10 +15,22 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, kind = 'raised', isLarge, isDisabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  kind = 'raised',
+  isLarge,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={[styles.button, styles[kind], isLarge && styles.large, isDisabled && styles.disabled]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, styles[kind], isLarge && styles.large, isDisabled && styles.disabled]}
+    >
       <Icon name={icon} color={ICON_COLORS[kind]} size={isLarge ? 34 : 22} />
     </Touchable>
   );

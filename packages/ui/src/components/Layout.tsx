@@ -11,10 +11,21 @@ export interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }: LayoutProps): ReactElement {
-  return <View style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify }, isFlexible && styles.flexible, style]} {...props} />;
+  return (
+    <View
+      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify }, isFlexible && styles.flexible, style]}
+      {...props}
+    />
+  );
 }
 
-export function Row({ gap = 'sm', align = 'center', isWrapping, style, ...props }: LayoutProps & { isWrapping?: boolean }): ReactElement {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  isWrapping,
+  style,
+  ...props
+}: LayoutProps & { isWrapping?: boolean }): ReactElement {
   return <Column gap={gap} align={align} style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />;
 }
 

@@ -25,7 +25,11 @@ export function ListRow({ label, icon, detail, trailing, isDestructive, onPress 
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'action'} />}
       <Column gap="none" isFlexible>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-        {detail ? <Text variant="small" color="neutral">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="small" color="neutral">
+            {detail}
+          </Text>
+        ) : null}
       </Column>
       {trailing}
     </>
@@ -46,14 +50,22 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
     <Column gap="sm">
       {title ? <SectionLabel role="heading">{title}</SectionLabel> : null}
       <Card gap="none" style={styles.group}>
-        {Children.map(Children.toArray(children), (child, index) => <View style={index > 0 && styles.divided}>{child}</View>)}
+        {Children.map(Children.toArray(children), (child, index) => (
+          <View style={index > 0 && styles.divided}>{child}</View>
+        ))}
       </Card>
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.button, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.sm,
+  },
   group: { paddingVertical: spacing.none },
   divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -25,6 +25,13 @@ export function Tile({ tone, style, ...props }: TouchableProps & { tone?: Tone }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   outlined: { borderWidth: 1, borderRadius: radii.row, borderColor: colors.hairline, backgroundColor: colors.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   tile: { alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 }));

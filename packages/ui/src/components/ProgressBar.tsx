@@ -15,7 +15,15 @@ export function ProgressBar({ label, value, max, tone }: ProgressBarProps): Reac
   const { tones } = useTheme();
   const percentage = max > 0 ? Math.round(100 * Math.min(1, value / max)) : 0;
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percentage}%` }, tone && { backgroundColor: tones[tone].border }]} />
     </View>
   );

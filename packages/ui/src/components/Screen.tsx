@@ -1,6 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../ThemeContext';
 import { sizes, spacing } from '../tokens';
@@ -31,11 +40,16 @@ export function Screen({ header, footer, hasGradient, children }: ScreenProps): 
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { backgroundColor: colors.page, paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.page, paddingTop: insets.top }]}
+    >
       {hasGradient && <LinearGradient colors={[tones.action.fill, colors.page]} style={StyleSheet.absoluteFill} />}
       {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
       <BottomInsetContext value={footer ? 0 : bottomInset}>{children}</BottomInsetContext>
-      {footer ? <View style={[styles.column, styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.column, styles.footer, { paddingBottom: bottomInset + spacing.lg }]}>{footer}</View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
@@ -47,12 +61,31 @@ interface ScrollContentProps {
 }
 
 export function ScrollContent(props: ScrollContentProps): ReactElement {
-  return <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={styles.screen} contentContainerStyle={useContentStyle()} {...props} />;
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.screen}
+      contentContainerStyle={useContentStyle()}
+      {...props}
+    />
+  );
 }
 
 /** A virtualised list that renders about one screen of rows at first. */
 export function ListContent<Item>(props: FlatListProps<Item>): ReactElement {
-  return <FlatList tabIndex={0} keyboardShouldPersistTaps="handled" initialNumToRender={8} maxToRenderPerBatch={6} windowSize={5} style={styles.screen} contentContainerStyle={useContentStyle()} {...props} />;
+  return (
+    <FlatList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      style={styles.screen}
+      contentContainerStyle={useContentStyle()}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -19,15 +19,27 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={styles.sheet}>
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading">{title}</Text>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
             <IconButton icon="close" kind="plain" label={closeLabel} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+          >
             {children}
           </ScrollView>
         </View>
@@ -38,7 +50,14 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.backdrop },
-  sheet: { flexShrink: 1, width: '100%', maxWidth: sizes.contentWidth, backgroundColor: colors.page, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   header: { paddingLeft: spacing.xl, padding: spacing.sm },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, gap: spacing.md },
 }));

@@ -14,7 +14,9 @@ export function Tag({ label, tone = 'action' }: TagProps): ReactElement {
   const { tones } = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
-      <Text variant="caption" face="bold" color={tone}>{label}</Text>
+      <Text variant="caption" face="bold" color={tone}>
+        {label}
+      </Text>
     </View>
   );
 }

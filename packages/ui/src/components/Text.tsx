@@ -19,13 +19,26 @@ export interface TextProps extends SpanProps {
 
 export function Text({ variant = 'body', color = 'text', face, isCentered, style, ...props }: TextProps): ReactElement {
   const defaultFace = typeScale[variant].isBold ? 'bold' : 'regular';
-  return <Span color={color} face={face ?? defaultFace} style={[styles.text, variantStyles[variant], isCentered && styles.centered, style]} maxFontSizeMultiplier={2} {...props} />;
+  return (
+    <Span
+      color={color}
+      face={face ?? defaultFace}
+      style={[styles.text, variantStyles[variant], isCentered && styles.centered, style]}
+      maxFontSizeMultiplier={2}
+      {...props}
+    />
+  );
 }
 
 /** A run inside a `Text`, which inherits whatever it does not set. */
 export function Span({ color, face, style, ...props }: SpanProps): ReactElement {
   const theme = useTheme();
-  return <NativeText style={[face && faceStyles[face], color && { color: getForegroundColor(theme, color) }, style]} {...props} />;
+  return (
+    <NativeText
+      style={[face && faceStyles[face], color && { color: getForegroundColor(theme, color) }, style]}
+      {...props}
+    />
+  );
 }
 
 export function SectionLabel({ color = 'neutral', ...props }: TextProps): ReactElement {
@@ -34,7 +47,9 @@ export function SectionLabel({ color = 'neutral', ...props }: TextProps): ReactE
 
 const faceStyles = StyleSheet.create(fontFaces);
 const variantStyles = StyleSheet.create<Record<string, TextStyle>>(
-  Object.fromEntries(Object.entries(typeScale).map(([variant, { fontSize, lineHeight }]) => [variant, { fontSize, lineHeight }])),
+  Object.fromEntries(
+    Object.entries(typeScale).map(([variant, { fontSize, lineHeight }]) => [variant, { fontSize, lineHeight }]),
+  ),
 );
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -17,7 +17,12 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 /** For text that the keyboard must not change: spellings, handles, addresses. */
-export const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false } as const;
+export const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+  spellCheck: false,
+} as const;
 
 export function TextField({ label, icon, error, hint, trailing, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
@@ -25,7 +30,11 @@ export function TextField({ label, icon, error, hint, trailing, ...props }: Text
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap="xs">
-      {!icon && <Text variant="small" face="bold" color="neutral">{label}</Text>}
+      {!icon && (
+        <Text variant="small" face="bold" color="neutral">
+          {label}
+        </Text>
+      )}
       <Row style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon name={icon} color="neutral" />}
         <TextInput
@@ -40,17 +49,41 @@ export function TextField({ label, icon, error, hint, trailing, ...props }: Text
         />
         {trailing}
       </Row>
-      {error ? <Text variant="small" color="danger" role="alert">{error}</Text> : null}
-      {hint && !error ? <Text variant="small" color="neutral" aria-live="polite">{hint}</Text> : null}
+      {error ? (
+        <Text variant="small" color="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" color="neutral" aria-live="polite">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  frame: { paddingLeft: spacing.lg, paddingRight: spacing.xs, borderWidth: 1, borderRadius: radii.card, borderColor: colors.outline, backgroundColor: colors.card },
+  frame: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
   focused: { borderColor: tones.action.border, boxShadow: `0 0 0 1px ${tones.action.border}` },
   invalid: { borderColor: tones.danger.border },
   // The frame shows the focus, so the browser's own ring is turned off.
-  input: { ...fontFaces.regular, flex: 1, minWidth: 0, minHeight: sizes.button - 2, fontSize: typeScale.body.fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+  input: {
+    ...fontFaces.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button - 2,
+    fontSize: typeScale.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   multiline: { height: 120, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

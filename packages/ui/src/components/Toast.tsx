@@ -44,11 +44,23 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <View style={[styles.anchor, { top: insets.top + 64 }]}>
-          <Row role="alert" justify="space-between" style={[styles.toast, !toast.action && styles.passive, { backgroundColor: tones[toast.tone ?? 'action'].text }]}>
-            <Text variant="small" face="bold" color="onAction">{toast.message}</Text>
+          <Row
+            role="alert"
+            justify="space-between"
+            style={[
+              styles.toast,
+              !toast.action && styles.passive,
+              { backgroundColor: tones[toast.tone ?? 'action'].text },
+            ]}
+          >
+            <Text variant="small" face="bold" color="onAction">
+              {toast.message}
+            </Text>
             {toast.action && (
               <Touchable onPress={runAction}>
-                <Text variant="small" face="bold" color="onAction" style={styles.action}>{toast.action.label}</Text>
+                <Text variant="small" face="bold" color="onAction" style={styles.action}>
+                  {toast.action.label}
+                </Text>
               </Touchable>
             )}
           </Row>
@@ -59,8 +71,22 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: spacing.xl, right: spacing.xl, alignItems: 'center', pointerEvents: 'box-none' },
-  toast: { width: '100%', maxWidth: sizes.contentWidth - 2 * spacing.xl, minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radii.row, boxShadow: shadows.floating },
+  anchor: {
+    position: 'absolute',
+    left: spacing.xl,
+    right: spacing.xl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.contentWidth - 2 * spacing.xl,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.row,
+    boxShadow: shadows.floating,
+  },
   passive: { pointerEvents: 'none' },
   action: { textDecorationLine: 'underline', textAlign: 'right' },
 });

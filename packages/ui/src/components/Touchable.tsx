@@ -8,7 +8,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a thumb-sized target that dims while pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {
-  return <Pressable role="button" style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...props} />;
+  return (
+    <Pressable role="button" style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

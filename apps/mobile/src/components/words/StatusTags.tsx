@@ -1,0 +1,37 @@
+import { getWordStatus, isDue, type Grade, type WordStatus } from '@rootling/domain';
+import { Tag, type Tone } from '@rootling/ui';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useStudy } from '../../hooks/useStudy';
+
+export const STATUS_TONES: Record<WordStatus, Tone | undefined> = {
+  unmet: undefined,
+  learning: 'action',
+  mastered: 'success',
+  known: 'success',
+};
+export const GRADE_TONES: Record<Grade, Tone> = { again: 'danger', hard: 'warning', good: 'action', easy: 'success' };
+
+/** Renders nothing for a word that the learner has not met. */
+export function StatusTag({ status }: { status: WordStatus }): ReactElement | null {
+  const { t } = useTranslation();
+  return status === 'unmet' ? null : <Tag label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />;
+}
+
+/** When a word is next due, or its status where that says more. */
+export function DueTag({ wordId }: { wordId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDueIn } = useFormat();
+  const { data, now } = useStudy();
+  const status = getWordStatus(data, wordId);
+  const card = data.cards.get(wordId);
+  if (status === 'known') return <StatusTag status={status} />;
+  if (!card) return <Tag label={t('statuses.unmet')} tone="neutral" />;
+  if (isDue(card, now.studyDay)) return <Tag label={formatDueIn(0)} tone="warning" />;
+  return status === 'mastered' ? (
+    <StatusTag status={status} />
+  ) : (
+    <Tag label={formatDueIn(card.dueDay - now.studyDay)} />
+  );
+}

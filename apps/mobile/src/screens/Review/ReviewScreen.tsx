@@ -1,0 +1,79 @@
+import { Banner, Button, IconButton, Screen, ScrollContent, Text } from '@rootling/ui';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { RunHeader } from '../../components/common/Headers';
+import { TapGuard } from '../../components/common/TapGuard';
+import type { ScreenProps } from '../../constants/routes';
+import { useKeyboardShortcuts } from '../../hooks/useKeyboardShortcuts';
+import { GradeButtons } from './GradeButtons';
+import { ReviewDeck } from './ReviewDeck';
+import { NothingDue, ReviewSummary } from './ReviewSummary';
+import { TroubleWordSheet } from './TroubleWordSheet';
+import { useReview } from './useReview';
+
+export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
+  const { t } = useTranslation();
+  const { wordIds } = route.params;
+  const review = useReview(wordIds);
+  const { step, stepIndex, stepCount, isRevealed, grade } = review;
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
+  useKeyboardShortcuts({
+    ' ': step && review.reveal,
+    1: () => grade('again'),
+    2: () => grade('hard'),
+    3: () => grade('good'),
+    4: () => grade('easy'),
+    z: review.undo,
+  });
+
+  if (stepCount === 0) return <NothingDue wordIds={wordIds} />;
+
+  const header = (
+    <RunHeader position={Math.min(stepIndex + 1, stepCount)} total={stepCount}>
+      <IconButton
+        icon="arrow-undo"
+        label={t('common.undo')}
+        isDisabled={review.moves.length === 0}
+        onPress={review.undo}
+      />
+    </RunHeader>
+  );
+  const footer = step && (
+    <TapGuard step={`${stepIndex} ${isRevealed}`}>
+      {!isRevealed && <Button label={t('review.reveal')} onPress={review.reveal} />}
+      {isRevealed && step.isRepeat && <Button label={t('common.continue')} onPress={() => grade('good')} />}
+      {isRevealed && !step.isRepeat && <GradeButtons wordId={step.wordId} onGrade={grade} />}
+    </TapGuard>
+  );
+
+  return (
+    <>
+      {step ? (
+        <Screen header={header} footer={footer}>
+          <ScrollContent ref={scrollView}>
+            {wordIds && <Banner icon="bookmark" message={t('review.listOnly')} />}
+            {review.dueCount > review.batchSize && (
+              <Text variant="small" color="neutral" isCentered>
+                {t('review.dueInAll', { total: review.dueCount - review.moves.length })}
+              </Text>
+            )}
+            {step.isRepeat && <Banner icon="repeat" message={t('review.repeat')} />}
+            <ReviewDeck
+              wordId={step.wordId}
+              isRevealed={isRevealed}
+              remainingCount={stepCount - stepIndex - 1}
+              onReveal={review.reveal}
+              onGrade={grade}
+            />
+          </ScrollContent>
+        </Screen>
+      ) : (
+        <ReviewSummary header={header} moves={review.moves} wordIds={wordIds} />
+      )}
+      {review.troubleWordId && <TroubleWordSheet wordId={review.troubleWordId} onClose={review.dismissTroubleWord} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { getWordStatus } from '@rootling/domain';
+import { Column, EmptyState, ListContent, Screen } from '@rootling/ui';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackHeader } from '../../components/common/Headers';
+import { SearchField } from '../../components/common/SearchField';
+import { LoadingState } from '../../components/common/States';
+import { MorphemeLinks } from '../../components/morphemes/MorphemeLinks';
+import { StatusTag } from '../../components/words/StatusTags';
+import { WordRow } from '../../components/words/WordRow';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useStudy } from '../../hooks/useStudy';
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data } = useStudy();
+  const { searchIndex, isComplete } = useSearchIndex();
+  const [query, setQuery] = useState('');
+  const { words, morphemes } = searchIndex.search(query);
+
+  function renderEmptyState(): ReactElement | null {
+    if (morphemes.length > 0) return null;
+    if (!query.trim())
+      return <EmptyState icon="search-outline" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />;
+    if (!isComplete) return <LoadingState />;
+    return <EmptyState icon="help-circle-outline" title={t('search.noResults')} message={t('search.noResultsHelp')} />;
+  }
+
+  const header = (
+    <StackHeader>
+      <Column isFlexible>
+        <SearchField label={t('search.field')} autoFocus value={query} onChangeText={setQuery} />
+      </Column>
+    </StackHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <ListContent
+        data={words}
+        ListHeaderComponent={
+          morphemes.length > 0 ? <MorphemeLinks title={t('search.parts')} morphemes={morphemes} /> : null
+        }
+        ListEmptyComponent={renderEmptyState()}
+        renderItem={({ item }) => (
+          <WordRow wordId={item.id} trailing={<StatusTag status={getWordStatus(data, item.id)} />} />
+        )}
+      />
+    </Screen>
+  );
+}

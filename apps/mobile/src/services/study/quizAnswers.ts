@@ -1,0 +1,46 @@
+import { decideQuizGrade, groupByKeys, type QuizAttempt } from '@rootling/domain';
+import type { OpenQuiz } from '../storage/format';
+import { planAnswer, type CardMove } from './cards';
+import type { Change, StudyStore } from './StudyStore';
+
+export type QuizMode = Omit<OpenQuiz, 'answers'>;
+
+export function saveQuizAnswer(store: StudyStore, mode: QuizMode, wordId: string, isCorrect: boolean): void {
+  const earlierAnswers = store.records.state.openQuiz?.answers ?? [];
+  store.applyChanges([], {
+    openQuiz: { ...mode, answers: [...earlierAnswers, { wordId, isCorrect, moment: store.getNow() }] },
+  });
+}
+
+function createAttemptChange(store: StudyStore, attempt: Omit<QuizAttempt, 'at'>): Change {
+  return { kind: 'attempt', key: store.device.createId(), value: { ...attempt, at: store.getNow().at } };
+}
+
+export function saveAttempt(store: StudyStore, attempt: Omit<QuizAttempt, 'at'>): void {
+  store.applyChanges([createAttemptChange(store, attempt)]);
+}
+
+/** Applies the saved answers, one grade a word. The same transaction clears them, so they are applied exactly once. */
+export function finishOpenQuiz(store: StudyStore): CardMove[] {
+  const quiz = store.records.state.openQuiz;
+  if (!quiz) return [];
+
+  const correctCount = quiz.answers.filter((answer) => answer.isCorrect).length;
+  const changes = [
+    createAttemptChange(store, { kind: quiz.kind, topic: '', items: quiz.answers.length, correct: correctCount }),
+  ];
+  const moves: CardMove[] = [];
+  for (const [wordId, answers] of groupByKeys(quiz.answers, (answer) => [answer.wordId])) {
+    const moment = answers.at(-1)?.moment ?? store.getNow();
+    const isPassed = answers.every((answer) => answer.isCorrect);
+    const dayLog = store.records.tables.listDayLog(moment.studyDay);
+    const grade = quiz.isPractice
+      ? undefined
+      : decideQuizGrade(store.data.cards.get(wordId), isPassed, moment.studyDay, dayLog);
+    const { changes: answerChanges, before, after } = planAnswer(store, wordId, grade, moment);
+    changes.push(...answerChanges);
+    moves.push({ wordId, isPassed, before, after });
+  }
+  store.applyChanges(changes, { openQuiz: null });
+  return moves;
+}
