@@ -1,0 +1,4 @@
+export * from './databases';
+export * from './findChromium';
+export * from './startDevServer';
+export * from './testLearners';
