@@ -33,7 +33,8 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode | 'offline',
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }

@@ -1,4 +1,9 @@
 export * from './account';
+export * from './battle/applyMatchEvent';
+export * from './battle/match';
+export { listStateMessages } from './battle/matchMessages';
+export * from './battle/pairing';
+export * from './battle/rating';
 export * from './catalogue/Catalogue';
 export * from './catalogue/familyTree';
 export * from './catalogue/inflections';
@@ -10,6 +15,7 @@ export * from './catalogue/types';
 export * from './collections';
 export * from './errors';
 export * from './languages';
+export * from './practice';
 export * from './quiz/createQuestion';
 export * from './quiz/generateQuiz';
 export * from './quiz/gradeQuiz';

@@ -56,8 +56,16 @@ export function compareByDifficulty(first: Word, second: Word): number {
   return first.band - second.band || second.frequency - first.frequency || (first.id < second.id ? -1 : 1);
 }
 
-/** The other words that share a root with `word`, easiest first. */
+/** The other words that share a root with `word`, easiest first. The families of two roots take turns. */
 export function listRelatives(catalogue: Catalogue, word: Word): Word[] {
-  const family = removeDuplicates(catalogue.listRoots(word).flatMap((root) => catalogue.listFamily(root.id)));
-  return family.filter((other) => other.id !== word.id).sort(compareByDifficulty);
+  const rankedRelatives = catalogue.listRoots(word).flatMap((root) =>
+    catalogue
+      .listFamily(root.id)
+      .filter((other) => other.id !== word.id)
+      .sort(compareByDifficulty)
+      .map((relative, rank) => ({ relative, rank })),
+  );
+  return removeDuplicates(
+    rankedRelatives.sort((first, second) => first.rank - second.rank).map(({ relative }) => relative),
+  );
 }

@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './account';
 import { adminEndpoints } from './admin';
+import { rankingEndpoints } from './battle';
 import { catalogueEndpoints } from './catalogue';
+import { practiceEndpoints } from './practice';
 import { syncEndpoints } from './sync';
 
 /** The whole REST interface. The server's routes, the app's client and the API reference all derive from it. */
@@ -9,6 +11,8 @@ export const endpoints = {
   ...catalogueEndpoints,
   ...accountEndpoints,
   ...syncEndpoints,
+  ...rankingEndpoints,
+  ...practiceEndpoints,
   ...adminEndpoints,
 };
 

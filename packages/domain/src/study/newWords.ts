@@ -24,13 +24,16 @@ function orderByFamily(catalogue: Catalogue, words: readonly Word[], goal: Goal)
     (word.goals.some((wordGoal) => wordGoal === goal) ? 10 : 0) + word.frequency;
   const getRootId = (word: Word): string | undefined =>
     word.morphemeIds.find((id) => catalogue.getMorpheme(id)?.kind === 'root');
-  return [...groupByKeys(words, (word) => [getRootId(word)]).values()]
+  const families = [...groupByKeys(words, (word) => [getRootId(word)]).values()]
     .map((family) => ({
-      words: family.sort((first, second) => getPriority(second) - getPriority(first)).slice(0, MAX_WORDS_PER_ROOT),
+      words: family.sort((first, second) => getPriority(second) - getPriority(first)),
       priority: Math.max(...family.map(getPriority)),
     }))
-    .sort((first, second) => second.priority - first.priority || second.words.length - first.words.length)
-    .flatMap((family) => family.words);
+    .sort((first, second) => second.priority - first.priority || second.words.length - first.words.length);
+  return [
+    ...families.flatMap((family) => family.words.slice(0, MAX_WORDS_PER_ROOT)),
+    ...families.flatMap((family) => family.words.slice(MAX_WORDS_PER_ROOT)),
+  ];
 }
 
 /** Returns the ids of the next `count` words to learn: saved words, then the catalogue from the start band upward. */
