@@ -67,14 +67,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (uid, day)
     );
 
-    -- The net rating change of the battles that ended in the week starting on week_start, a Monday in UTC.
-    CREATE TABLE weekly_points (
-      uid uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-      week_start date NOT NULL,
-      points integer NOT NULL,
-      PRIMARY KEY (uid, week_start)
-    );
-
     -- The layout that rate-limiter-flexible expects. Unlogged, because losing the counters in a crash is harmless.
     CREATE UNLOGGED TABLE rate_limits (
       key varchar(255) PRIMARY KEY,

@@ -44,7 +44,7 @@ export function areTwins(first: Morpheme, second: Morpheme): boolean {
 }
 
 export function listLookalikes(catalogue: Catalogue, morpheme: Morpheme): Morpheme[] {
-  return catalogue.morphemes.filter((other) => areLookalikes(morpheme, other));
+  return catalogue.morphemes.filter((other) => areLookalikes(morpheme, other) && !areTwins(morpheme, other));
 }
 
 export function listTwins(catalogue: Catalogue, morpheme: Morpheme): Morpheme[] {

@@ -99,7 +99,7 @@ export interface Morpheme {
   source: string;
   meaning: LocalizedText;
   note?: LocalizedText;
-  /** Morphemes with the same meaning from another language. Listing a pair on one side is enough. */
+  /** Morphemes with the same meaning from another source word. Listing a pair on one side is enough. */
   twinIds?: string[];
   /** Confusable morphemes with a different spelling. Those that share a spelling are derived. */
   lookalikeIds?: string[];

@@ -100,7 +100,7 @@ export function parseSyncChanges(
 
 const syncRequestSchema = z.object({
   cursor: z.int().min(0),
-  changes: z.array(z.unknown().describe('A SyncRecord')).max(MAX_SYNC_CHANGES),
+  changes: z.array(z.unknown().describe('SyncRecord')).max(MAX_SYNC_CHANGES),
 });
 
 const syncResponseSchema: z.ZodType<SyncResponse> = z.object({

@@ -27,6 +27,16 @@ export async function deleteFollow(database: Database, followerUid: string, foll
     .execute();
 }
 
+export async function isFollowing(database: Database, followerUid: string, followeeUid: string): Promise<boolean> {
+  const follow = await database
+    .selectFrom('follows')
+    .select('created_at')
+    .where('follower_uid', '=', followerUid)
+    .where('followee_uid', '=', followeeUid)
+    .executeTakeFirst();
+  return follow !== undefined;
+}
+
 export function listFollowing(database: Database, query: UserPageQuery): Promise<UserPage> {
   return listUsers(
     database,

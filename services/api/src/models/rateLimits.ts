@@ -12,6 +12,9 @@ const RATE_LIMITS = {
   mailsByAddress: { points: 300, duration: 3600 },
   signInsByAddress: { points: 600, duration: 15 * 60 },
   speechByAddress: { points: 600, duration: 60 },
+  socketsByUser: { points: 60, duration: 60 },
+  recordingsByAddress: { points: 300, duration: 60 },
+  sentencesByAddress: { points: 600, duration: 60 },
 } as const;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -1,4 +1,4 @@
-import type { CatalogueEntries, RecordKind, SyncRecord } from '@rootling/domain';
+import type { CatalogueEntries, Language, PlayerIndex, RecordKind, SyncRecord } from '@rootling/domain';
 import type { Generated, Kysely } from 'kysely';
 
 export interface Tables {
@@ -34,7 +34,32 @@ export interface Tables {
     revision: number;
   };
   ai_requests: { uid: string; day: string; count: number };
-  weekly_points: { uid: string; week_start: string; points: number };
+  battles: {
+    id: string;
+    player_a: string | null;
+    player_b: string | null;
+    word_ids: string[];
+    score_a: Generated<number>;
+    score_b: Generated<number>;
+    correct_a: Generated<number>;
+    correct_b: Generated<number>;
+    status: Generated<'active' | 'finished' | 'abandoned'>;
+    winner_index: PlayerIndex | null;
+    rating_delta: number | null;
+    host_server_id: number;
+    started_at: Date;
+    ended_at: Date | null;
+  };
+  battle_presence: {
+    uid: string;
+    server_id: number;
+    connection_id: Generated<number>;
+    language: Language | null;
+    waiting_since: number | null;
+    challenged_uid: string | null;
+  };
+  ranking_scores: { uid: string; period: string; score: number };
+  pronunciation_tries: { uid: string; word_id: string; score: number; heard: string; at: Date };
   rate_limits: { key: string; points: number; expire: number | null };
 }
 

@@ -1,4 +1,4 @@
-import type { MergeResult, MergeState, StoredRecord, SyncRecord } from '@rootling/domain';
+import type { MergeResult, MergeState, RecordKind, RecordValues, StoredRecord, SyncRecord } from '@rootling/domain';
 import { sql } from 'kysely';
 import type { Database } from './schema';
 
@@ -77,4 +77,17 @@ export async function listRecordsAfter(
     .limit(limit)
     .execute();
   return rows.map((row) => row.stored);
+}
+
+/** The values, by key, of those of `keys` that exist and are not deleted. */
+export async function readRecordValues<Kind extends RecordKind>(
+  database: Database,
+  uid: string,
+  kind: Kind,
+  keys: readonly string[],
+): Promise<Map<string, RecordValues[Kind]>> {
+  const { rows } = await sql<{ key: string; value: RecordValues[Kind] }>`
+    SELECT key, value FROM study_records WHERE uid = ${uid} AND kind = ${kind} AND key = ANY (${keys}) AND value IS NOT NULL
+  `.execute(database);
+  return new Map(rows.map(({ key, value }) => [key, value]));
 }

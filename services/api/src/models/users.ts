@@ -21,8 +21,13 @@ export interface UserDetails extends PublicProfile {
 }
 
 /** The weekly points of the `users` row in scope. */
-export function selectWeeklyPoints(now: number): RawBuilder<number> {
-  return sql`coalesce((SELECT points FROM weekly_points WHERE uid = users.uid AND week_start = ${getWeekStart(now)}), 0)`;
+function selectWeeklyPoints(now: number): RawBuilder<number> {
+  return sql`coalesce((SELECT score FROM ranking_scores WHERE uid = users.uid AND period = ${getWeekStart(now)}), 0)`;
+}
+
+/** The synced settings of the `users` row in scope; null before its first sync. */
+export function selectStudySettings(): RawBuilder<StudySettings | null> {
+  return sql`(SELECT value FROM study_records WHERE uid = users.uid AND kind = 'settings')`;
 }
 
 export async function findUserId(database: Database, { column, value }: Identity): Promise<string | undefined> {
@@ -55,9 +60,7 @@ export function findUserDetails(database: Database, uid: string, now: number): P
       'premium',
       'created_at as createdAt',
       selectWeeklyPoints(now).as('weeklyPoints'),
-      sql<StudySettings | null>`(SELECT value FROM study_records WHERE uid = users.uid AND kind = 'settings')`.as(
-        'settings',
-      ),
+      selectStudySettings().as('settings'),
       sql<number>`(SELECT count(*) FROM follows WHERE followee_uid = users.uid)`.as('followerCount'),
       sql<number>`(SELECT count(*) FROM follows WHERE follower_uid = users.uid)`.as('followingCount'),
       sql<number>`coalesce((SELECT count FROM ai_requests WHERE uid = users.uid AND day = ${getUtcDate(now)}), 0)`.as(
