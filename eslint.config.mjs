@@ -1,7 +1,8 @@
+import { readdirSync } from 'node:fs';
 import { builtinModules } from 'node:module';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import tseslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const APP = 'apps/mobile/src';
 const API = 'services/api/src';
@@ -10,6 +11,15 @@ const TEST_FILES = ['**/test/**', 'e2e/**'];
 /** Files in `target` may not import from the `forbidden` directories. */
 function forbidDirectories(root, target, forbidden) {
   return { target: `${root}/${target}`, from: forbidden.map((directory) => `${root}/${directory}`) };
+}
+
+/** Each subdirectory of `parent` may not import from its siblings. */
+function isolateSubdirectories(parent) {
+  return readdirSync(new URL(parent, import.meta.url)).map((name) => ({
+    target: `${parent}/${name}`,
+    from: parent,
+    except: [name],
+  }));
 }
 
 function forbidPackages(files, group, message, ignores = []) {
@@ -30,7 +40,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [tseslint.configs.recommended.map(({ rules = {} }) => ({ rules }))],
+    extends: [typescriptConfigs.recommended.map(({ rules = {} }) => ({ rules }))],
     rules: {
       'no-console': 'error',
       // tsc checks these, and resolving every package's exports again takes most of the lint time.
@@ -66,6 +76,8 @@ export default defineConfig(
             forbidDirectories(APP, 'screens', ['adapters', 'features', 'navigation']),
             forbidDirectories(APP, 'features', ['adapters', 'screens', 'navigation']),
             forbidDirectories(APP, 'navigation', ['adapters']),
+            ...isolateSubdirectories(`${APP}/screens`),
+            ...isolateSubdirectories(`${APP}/features`),
             forbidDirectories(API, 'models', ['services', 'routes', 'middleware', 'realtime', 'adapters']),
             forbidDirectories(API, 'services', ['routes', 'middleware', 'realtime', 'adapters', 'engines']),
             forbidDirectories(API, 'routes', ['adapters', 'engines']),
@@ -80,7 +92,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    extends: [tseslint.configs.recommendedTypeCheckedOnly.map(({ rules = {} }) => ({ rules }))],
+    extends: [typescriptConfigs.recommendedTypeCheckedOnly.map(({ rules = {} }) => ({ rules }))],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
@@ -104,11 +116,7 @@ export default defineConfig(
     },
   },
   forbidPackages([`${APP}/**/*.{ts,tsx}`], DEVICE_PACKAGES, 'Device I/O belongs in adapters/.', [`${APP}/adapters/**`]),
-  forbidPackages(
-    [`${APP}/services/**`],
-    [...DEVICE_PACKAGES, ...REACT_PACKAGES],
-    'Services use neither React nor the device.',
-  ),
+  forbidPackages([`${APP}/services/**`], ['axios', ...REACT_PACKAGES], 'Services use neither React nor the device.'),
   forbidPackages(
     [`${API}/services/**`],
     ['express', 'kysely', 'pg', 'ws'],

@@ -11,6 +11,7 @@ import {
   getDatabaseUrl,
   signInTestLearner,
   startDevServer,
+  startSparringOpponent,
 } from './src';
 
 const require = createRequire(import.meta.url);
@@ -39,7 +40,10 @@ async function startApi(databaseUrl: string, apiPort: number, appOrigins: string
   });
   const first = await signInTestLearner(server.context, 'learner_one');
   const second = await signInTestLearner(server.context, 'learner_two');
+  const sparringOpponent = await signInTestLearner(server.context, 'sparring_bot');
   await followEachOther(server.context, first, second);
+  for (const learner of [first, second]) await followEachOther(server.context, learner, sparringOpponent);
+  startSparringOpponent(server, sparringOpponent);
   printLines(
     `API:           ${server.url}`,
     `Test learners: ${first.email} and ${second.email}. Sign-in mails are printed here.`,

@@ -1,5 +1,4 @@
 export { createAdapters } from './adapters';
-export { createAppleTokenVerifier } from './adapters/appleTokenVerifier';
 export { createLogger } from './adapters/logger';
 export { parseSettings, SettingsError, type Settings } from './config/settings';
 export { insertFollow } from './models/follows';

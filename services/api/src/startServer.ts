@@ -8,6 +8,8 @@ import { createExpressApp } from './createExpressApp';
 import { storeSourceCatalogue } from './models/catalogue';
 import { createDatabase, createPool, deleteExpiredRows, migrateDatabase, pingDatabase } from './models/database';
 import { createRateLimiter } from './models/rateLimits';
+import { attachBattleSocket } from './realtime/attachBattleSocket';
+import { BattleService } from './services/battles/BattleService';
 import { CatalogueCache } from './services/CatalogueCache';
 import type { ServerContext } from './services/context';
 import type { Adapters } from './services/interfaces';
@@ -46,9 +48,11 @@ export async function startServer({
     logger,
     database,
     catalogueCache: new CatalogueCache(database),
+    engines: adapters.createEngines(sourceCatalogue.words),
     consumeRateLimit: createRateLimiter(pool),
   };
   const httpServer = createServer(createExpressApp(context, webDirectory));
+  const battles = new BattleService(context);
 
   try {
     await pingDatabase(database).catch((error: NodeJS.ErrnoException) => {
@@ -57,14 +61,17 @@ export async function startServer({
     await migrateDatabase(database);
     await storeSourceCatalogue(database, sourceCatalogue);
     await context.catalogueCache.getSnapshot();
+    await battles.start();
     await once(httpServer.listen(settings.PORT), 'listening').catch((error: Error) => {
       throw new SettingsError(`PORT: ${error.message}`);
     });
   } catch (error) {
+    await battles.stop();
     await pool.end();
     throw error;
   }
 
+  attachBattleSocket(httpServer, battles, context);
   const cleanupTimer = setInterval(() => {
     deleteExpiredRows(database, adapters.getTime()).catch((error: unknown) =>
       logger.warn({ err: error }, 'deleting expired rows failed'),
@@ -74,9 +81,9 @@ export async function startServer({
   async function stop(): Promise<void> {
     clearInterval(cleanupTimer);
     const shutdownTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await once(httpServer.close(), 'close');
+    await Promise.all([once(httpServer.close(), 'close'), battles.stop()]);
     clearTimeout(shutdownTimer);
-    await pool.end();
+    await Promise.all([context.engines.close(), pool.end()]);
   }
 
   return { port: (httpServer.address() as AddressInfo).port, context, stop };

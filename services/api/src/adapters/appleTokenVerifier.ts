@@ -22,7 +22,7 @@ export function createAppleTokenVerifier(clientId: string, keySet: JWTVerifyGetK
         return payload.nonce === hash('sha256', nonce) ? payload.sub : undefined;
       } catch (error) {
         if (error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout)) return undefined;
-        throw new ApiError('unavailable', "Apple's key set could not be fetched");
+        throw new ApiError('unavailable', "Apple's key set could not be fetched", { cause: error });
       }
     },
   };

@@ -27,6 +27,8 @@ const settingsSchema = z.object({
     .pipe(z.array(httpUrlSchema.transform((url) => new URL(url).origin)))
     .default([]),
   TRUSTED_PROXY_COUNT: z.coerce.number({ error: 'must be a whole number' }).int().min(0).default(0),
+  TUTOR_URL: createUrlSchema(/^https?$/, 'http://localhost:11434').optional(),
+  TUTOR_MODEL: z.string().default('default'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

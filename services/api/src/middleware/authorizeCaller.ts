@@ -31,7 +31,7 @@ export async function authorizeCaller(
   if (endpoint.access) {
     await context.consumeRateLimit('requestsByAddress', address);
     if (endpoint.access === 'admin') checkAdminToken(context.settings.ADMIN_TOKEN, token);
-    return { address };
+    return { address, sessionToken: token };
   }
   const uid = await authenticateSession(context, token);
   await context.consumeRateLimit('requestsByUser', uid);

@@ -22,7 +22,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const body = describeError(error);
     const status = ERROR_STATUSES[body.code];
-    if (status >= 500 && !(error instanceof ApiError)) logger.error({ err: error }, 'request failed');
+    if (status >= 500)
+      logger.error({ err: error instanceof ApiError ? (error.cause ?? error.message) : error }, 'request failed');
     if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
     response.status(status).json(body);
   };

@@ -3,11 +3,12 @@ import type { EndpointInput, EndpointName, EndpointOutput, endpoints } from '@ro
 export interface Caller {
   /** The network address, for rate limits. */
   address: string;
+  /** On a public endpoint this is unchecked, and empty for a guest. */
+  sessionToken: string;
 }
 
 export interface SignedInCaller extends Caller {
   uid: string;
-  sessionToken: string;
 }
 
 export type Handler<Name extends EndpointName> = (

@@ -7,7 +7,9 @@ import { createAdminHandlers } from './admin';
 import { createAuthHandlers } from './auth';
 import { createCatalogueHandlers } from './catalogue';
 import type { Caller, Handlers } from './handlers';
+import { createPracticeHandlers } from './practice';
 import { createProfileHandlers } from './profile';
+import { createRankingHandlers } from './rankings';
 import { createSocialHandlers } from './social';
 import { createSyncHandlers } from './sync';
 
@@ -21,6 +23,8 @@ export function createApiRouter(context: ServerContext): Router {
     ...createProfileHandlers(context),
     ...createSocialHandlers(context),
     ...createSyncHandlers(context),
+    ...createRankingHandlers(context),
+    ...createPracticeHandlers(context),
     ...createAdminHandlers(context),
   };
 

@@ -3,7 +3,7 @@ import type { Settings } from '../config/settings';
 import type { ConsumeRateLimit } from '../models/rateLimits';
 import type { Database } from '../models/schema';
 import type { CatalogueCache } from './CatalogueCache';
-import type { Adapters } from './interfaces';
+import type { Adapters, Engines } from './interfaces';
 
 /** What a running server's routes and services share. */
 export interface ServerContext extends Adapters {
@@ -11,5 +11,6 @@ export interface ServerContext extends Adapters {
   logger: Logger;
   database: Database;
   catalogueCache: CatalogueCache;
+  engines: Engines;
   consumeRateLimit: ConsumeRateLimit;
 }

@@ -1,3 +1,6 @@
+import type { Language, Word } from '@rootling/domain';
+import type { EndpointOutput } from '@rootling/domain/contracts';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -23,6 +26,24 @@ export interface Voice {
   synthesizeSpeech(text: string): Promise<Uint8Array>;
 }
 
+export interface ChatMessage {
+  role: 'system' | 'user' | 'assistant';
+  content: string;
+}
+
+export interface ChatModel {
+  /** Resolves to a non-empty answer, or rejects with an `ApiError`. */
+  completeChat(messages: ChatMessage[]): Promise<string>;
+}
+
+/** The computations that run in worker threads. Each can reject with the `ApiError` codes `busy` and `timeout`. */
+export interface Engines {
+  readEnglishWords(photo: Uint8Array): Promise<string[]>;
+  scoreRecording(audio: Uint8Array, word: Word): Promise<EndpointOutput<'scorePronunciation'>>;
+  checkSentence(text: string, language: Language): Promise<EndpointOutput<'checkSentence'>['problems']>;
+  close(): Promise<void>;
+}
+
 /** The server's outside parts, which an entry point hands in. */
 export interface Adapters {
   /** Milliseconds since the Unix epoch. */
@@ -32,4 +53,7 @@ export interface Adapters {
   /** Without one, purchases are unavailable. */
   purchaseVerifier?: PurchaseVerifier;
   voice?: Voice;
+  /** Without one, the tutor answers from the catalogue. */
+  chatModel?: ChatModel;
+  createEngines: (catalogueWords: readonly Word[]) => Engines;
 }

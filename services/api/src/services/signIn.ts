@@ -55,8 +55,7 @@ export async function sendSignInMail(context: ServerContext, email: string, lang
       text: [linkIntroduction, link, codeIntroduction, code, footer].join('\n\n'),
     });
   } catch (error) {
-    context.logger.error({ err: error }, 'sending a sign-in mail failed');
-    throw new ApiError('mail_failed', 'The mail server did not accept the message');
+    throw new ApiError('mail_failed', 'The mail server did not accept the message', { cause: error });
   }
 }
 

@@ -1,0 +1,66 @@
+import terms from '@rootling/content/terms/en';
+import type { TutorLocale } from './types';
+
+export default {
+  terms,
+  labels: {
+    meaning: 'Meaning: ',
+    sound: 'Sound: ',
+    parts: 'Parts: ',
+    origin: 'Origin: ',
+    example: 'Example: ',
+    relatives: 'Related words: ',
+    sharedParts: 'Both contain: ',
+  },
+  unknownOrigin: 'unknown',
+  noRelatives: 'none in this dictionary',
+  beyond:
+    'I can’t answer that from the dictionary. I can give the meaning, parts, origin, relatives, an example or the sound of the words in it, or set two of them side by side.',
+  closestEntry: 'This entry may help:',
+  keywords: {
+    meaning: ['mean ', 'means ', 'meaning ', 'meanings ', 'define ', 'definition ', 'translate ', 'translation '],
+    sound: ['pronounc', 'pronunc', 'say ', 'sound ', 'sounds ', 'stress ', 'ipa '],
+    parts: [
+      'part ',
+      'parts ',
+      'split ',
+      'break ',
+      'prefix',
+      'suffix',
+      'root ',
+      'roots ',
+      'morpheme',
+      'made ',
+      'built ',
+    ],
+    origin: [
+      'origin ',
+      'origins ',
+      'originate ',
+      'originally ',
+      'come from ',
+      'comes from ',
+      'came from ',
+      'etymolog',
+      'history ',
+      'derive',
+      'latin ',
+      'greek ',
+    ],
+    example: ['example', 'sentence', 'use ', 'used ', 'usage '],
+    relatives: [
+      'related ',
+      'relative ',
+      'relatives ',
+      'family ',
+      'same root ',
+      'other words ',
+      'words with ',
+      'words like ',
+      'share ',
+    ],
+    compare: ['differ', 'compare ', 'versus ', 'vs '],
+  },
+  stopWords:
+    'a about all also an and another any are as at be between but by can could did do does down english explain for from get give has have hello hi how i if in into is it its know like me more my of ok on one or other please s same should show so some tell thank thanks that the their them there these they this to two up us want was we what whats when where which why with word words would you your',
+} satisfies TutorLocale;
