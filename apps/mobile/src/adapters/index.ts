@@ -4,7 +4,10 @@ import type { Moment } from '@rootling/domain';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Adapters } from '../services/interfaces';
+import { openBattleSocket } from './battleSocket';
 import { createHttpApi } from './httpApi';
+import { microphone } from './microphone';
+import { photos } from './photos';
 import { platformAdapters } from './platform';
 import { createSpeaker } from './speaker';
 
@@ -38,6 +41,9 @@ export function createDeviceAdapters(apiUrl: string): Adapters {
     subscribeToConnection: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     storage: AsyncStorage,
     api: createHttpApi(baseUrl),
+    openBattleSocket: (sessionToken, listener) => openBattleSocket(baseUrl, sessionToken, listener),
     speaker: createSpeaker(),
+    microphone,
+    photos,
   };
 }

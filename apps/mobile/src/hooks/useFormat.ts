@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 export interface Formatters {
   formatNumber: (value: number) => string;
+  /** With its sign: "+16". */
+  formatChange: (value: number) => string;
   formatPercent: (share: number) => string;
+  /** In the device's time zone. */
+  formatTime: (at: number, options?: Intl.DateTimeFormatOptions) => string;
   formatStudyDay: (studyDay: number, options: Intl.DateTimeFormatOptions) => string;
   /** "Due today", "Tomorrow" or "In 3 days". */
   formatDueIn: (dayCount: number) => string;
@@ -29,6 +33,9 @@ export function useFormat(): Formatters {
   return useMemo(
     () => ({
       formatNumber: (value) => value.toLocaleString(language),
+      formatChange: (value) => (value > 0 ? '+' : '') + value.toLocaleString(language),
+      formatTime: (at, options) =>
+        new Intl.DateTimeFormat(language, { hour: 'numeric', minute: '2-digit', ...options }).format(at),
       formatPercent: (share) => share.toLocaleString(language, { style: 'percent' }),
       formatStudyDay: (studyDay, options) => getDateFormat(language, options).format(getStudyDayDate(studyDay)),
       formatDueIn(dayCount) {

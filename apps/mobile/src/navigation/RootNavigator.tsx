@@ -3,7 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from '@rootling/ui';
 import { useMemo, type ReactElement } from 'react';
 import type { StackRoutes } from '../constants/routes';
+import { BattleListener, MatchScreen } from '../features/battle';
+import { GrammarQuizScreen, GrammarScreen, SentenceCheckScreen } from '../features/grammar';
+import { PronounceScreen } from '../features/pronunciation';
 import { PeopleScreen } from '../features/social';
+import { PhotoScreen, WordTutorScreen } from '../features/tutor';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { LearnScreen } from '../screens/Learn/LearnScreen';
 import { MorphemeScreen } from '../screens/Morpheme/MorphemeScreen';
@@ -38,6 +42,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Premium" component={PremiumScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="SentenceCheck" component={SentenceCheckScreen} />
         <Stack.Group screenLayout={renderCatalogueScreen}>
           <Stack.Screen name="Learn" component={LearnScreen} />
           {/* On iOS the back gesture would compete with swiping a card to the right. */}
@@ -49,8 +54,15 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Explore" component={ExploreScreen} />
           <Stack.Screen name="Progress" component={ProgressScreen} />
           <Stack.Screen name="KnownWords" component={KnownWordsScreen} />
+          <Stack.Screen name="Match" component={MatchScreen} />
+          <Stack.Screen name="WordTutor" component={WordTutorScreen} />
+          <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="Pronounce" component={PronounceScreen} />
+          <Stack.Screen name="Grammar" component={GrammarScreen} />
+          <Stack.Screen name="GrammarQuiz" component={GrammarQuizScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <BattleListener />
     </NavigationContainer>
   );
 }

@@ -11,7 +11,10 @@ const DISC_RISE = 22;
 
 const TABS = {
   MyWords: { icon: 'bookmark', labelKey: 'tabs.myWords' },
+  Tutor: { icon: 'chatbubble-ellipses', labelKey: 'tabs.tutor' },
   Home: { icon: 'leaf', labelKey: 'tabs.home' },
+  Battle: { icon: 'flash', labelKey: 'tabs.battle' },
+  Rankings: { icon: 'trophy', labelKey: 'tabs.rankings' },
 } as const satisfies Record<keyof TabRoutes, object>;
 
 function getBottomMargin(bottomInset: number): number {

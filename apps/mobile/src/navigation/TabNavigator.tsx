@@ -4,6 +4,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../constants/routes';
+import { BattleScreen } from '../features/battle';
+import { RankingsScreen } from '../features/rankings';
+import { TutorScreen } from '../features/tutor';
 import { useIsOnboarded } from '../hooks/useStudy';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MyWordsScreen } from '../screens/MyWords/MyWordsScreen';
@@ -40,7 +43,10 @@ export function TabNavigator(): ReactElement {
         tabBar={(props) => !isKeyboardOpen && <TabBar {...props} />}
       >
         <Tabs.Screen name="MyWords" component={MyWordsScreen} layout={renderCatalogueScreen} />
+        <Tabs.Screen name="Tutor" component={TutorScreen} layout={renderCatalogueScreen} />
         <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Battle" component={BattleScreen} />
+        <Tabs.Screen name="Rankings" component={RankingsScreen} />
       </Tabs.Navigator>
     </BottomInsetContext>
   );

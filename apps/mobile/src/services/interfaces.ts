@@ -1,5 +1,11 @@
 import type { Moment, Random } from '@rootling/domain';
-import type { EndpointName, EndpointOutput, EndpointRequest } from '@rootling/domain/contracts';
+import type {
+  ClientMessage,
+  EndpointName,
+  EndpointOutput,
+  EndpointRequest,
+  ServerMessage,
+} from '@rootling/domain/contracts';
 import type { ReactNode } from 'react';
 
 export type Unsubscribe = () => void;
@@ -39,6 +45,49 @@ export interface Api {
     options?: RequestOptions,
   ): Promise<EndpointOutput<Name>>;
   getSpeechUrl(text: string): string;
+}
+
+export interface BattleSocketListener {
+  onMessage: (message: ServerMessage) => void;
+  onClose: (code: number) => void;
+}
+
+export interface BattleSocket {
+  send(message: ClientMessage): void;
+  /** The listener gets no further calls. */
+  close(): void;
+}
+
+export interface Recorder {
+  startRecording(): Promise<void>;
+  stopRecording(): Promise<LocalFile>;
+}
+
+export interface Microphone {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** A hook, because expo-audio ties a recorder's lifetime to a component. */
+  useRecorder: () => Recorder;
+}
+
+export interface Photo {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Edges as fractions of the photo's width and height. */
+export interface CropArea {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface Photos {
+  pickPhoto(source: 'camera' | 'library'): Promise<Photo | 'cancelled' | 'denied'>;
+  /** Crops `photo` and compresses it to a JPEG within the upload limit, without metadata. */
+  prepareUpload(photo: Photo, area: CropArea): Promise<LocalFile>;
 }
 
 export interface Speaker {
@@ -98,7 +147,10 @@ export interface Adapters {
   storage: KeyValueStorage;
   documentCache: DocumentCache;
   api: Api;
+  openBattleSocket: (sessionToken: string, listener: BattleSocketListener) => BattleSocket;
   speaker: Speaker;
+  microphone: Microphone;
+  photos: Photos;
   openSystemSettings?: () => void;
   instanceLock?: InstanceLock;
   reminders?: Reminders;

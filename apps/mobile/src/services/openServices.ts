@@ -1,4 +1,5 @@
 import { Account } from './account/Account';
+import { BattleClient } from './battle/BattleClient';
 import { ContentLibrary } from './ContentLibrary';
 import type { Adapters } from './interfaces';
 import { Observable } from './Observable';
@@ -14,6 +15,7 @@ export interface Preferences {
 
 export interface Services extends Adapters {
   account: Account;
+  battles: BattleClient;
   library: ContentLibrary;
   preferences: StoredValue<Preferences>;
   isOnline: Observable<boolean>;
@@ -24,5 +26,12 @@ export async function openServices(adapters: Adapters): Promise<Services> {
     Account.open(adapters),
     StoredValue.open<Preferences>(adapters.storage, 'preferences', { theme: 'system', reminderHour: null }),
   ]);
-  return { ...adapters, account, preferences, library: new ContentLibrary(adapters), isOnline: new Observable(true) };
+  return {
+    ...adapters,
+    account,
+    preferences,
+    battles: new BattleClient(adapters),
+    library: new ContentLibrary(adapters),
+    isOnline: new Observable(true),
+  };
 }

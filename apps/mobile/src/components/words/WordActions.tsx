@@ -1,9 +1,10 @@
-import { getHeadword } from '@rootling/domain';
+import { getHeadword, isCustomWordId } from '@rootling/domain';
 import { Icon, Row, Text, Touchable, useToast, type IconName } from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeleteSavedWord } from '../../hooks/useDeleteSavedWord';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStudy, useStudyStore } from '../../hooks/useStudy';
 import { setWordKnown } from '../../services/study/cards';
 import { saveWords } from '../../services/study/savedWords';
@@ -21,6 +22,7 @@ function Action({ icon, label, onPress }: { icon: IconName; label: string; onPre
 
 export function WordActions({ wordId }: { wordId: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const store = useStudyStore();
   const { data } = useStudy();
   const showToast = useToast();
@@ -40,6 +42,16 @@ export function WordActions({ wordId }: { wordId: string }): ReactElement {
         <Action icon="bookmark" label={t('word.saved')} onPress={() => deleteSavedWord(wordId)} />
       ) : (
         <Action icon="bookmark-outline" label={t('word.save')} onPress={() => saveWords(store, [wordId])} />
+      )}
+      {!isCustomWordId(wordId) && (
+        <>
+          <Action icon="mic-outline" label={t('word.sayIt')} onPress={() => navigation.push('Pronounce', { wordId })} />
+          <Action
+            icon="chatbubble-ellipses-outline"
+            label={t('word.ask')}
+            onPress={() => navigation.push('WordTutor', { wordId })}
+          />
+        </>
       )}
       {data.knownWords.has(wordId) ? (
         <Action

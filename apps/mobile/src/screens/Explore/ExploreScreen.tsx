@@ -78,6 +78,7 @@ export function ExploreScreen(): ReactElement {
         onSelect={setKind}
       />
       <ChipGroup
+        isScrolling
         label={t('explore.origin')}
         values={ORIGIN_FILTERS}
         selectedValue={origin}

@@ -85,6 +85,7 @@ export function HomeScreen(): ReactElement {
             label={t('explore.title')}
             onPress={() => navigation.navigate('Explore')}
           />
+          <ListRow icon="create-outline" label={t('grammar.title')} onPress={() => navigation.navigate('Grammar')} />
           <ListRow
             icon="stats-chart-outline"
             label={t('progress.title')}

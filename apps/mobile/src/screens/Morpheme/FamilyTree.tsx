@@ -1,10 +1,11 @@
-import { buildFamilyTree, splitIntoChunks, type FamilyBranch, type Morpheme } from '@rootling/domain';
+import { buildFamilyTree, hasMetWord, splitIntoChunks, type FamilyBranch, type Morpheme } from '@rootling/domain';
 import { Button, Card, Column, createThemedStyles, radii, Row, spacing, Text, useTheme } from '@rootling/ui';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useContent } from '../../hooks/useContent';
+import { useStudy } from '../../hooks/useStudy';
 import { TreeNode } from './TreeNode';
 
 const COLLAPSED_BRANCH_COUNT = 6;
@@ -37,12 +38,17 @@ export function FamilyTree({ root }: { root: Morpheme }): ReactElement {
   const { catalogue } = useContent();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const branches = useMemo(() => buildFamilyTree(catalogue, root.id), [catalogue, root.id]);
+  const { data } = useStudy();
+  const isStarted = ({ word, derivedWords }: FamilyBranch): boolean =>
+    [word, ...derivedWords].some(({ id }) => hasMetWord(data, id));
+  const branches = buildFamilyTree(catalogue, root.id).sort(
+    (first, second) => Number(isStarted(second)) - Number(isStarted(first)),
+  );
 
   const canExpand =
     branches.length > COLLAPSED_BRANCH_COUNT ||
     branches.some((branch) => branch.derivedWords.length > COLLAPSED_DERIVED_COUNT);
-  // The easiest words grow nearest to the root, at the bottom.
+  // The studied and then the easiest words grow nearest to the root, at the bottom.
   const levels = splitIntoChunks(isExpanded ? branches : branches.slice(0, COLLAPSED_BRANCH_COUNT), 2).reverse();
 
   function renderBranch(branch: FamilyBranch | undefined): ReactElement {

@@ -35,7 +35,7 @@ interface Quiz {
   goForward: () => void;
 }
 
-export function useQuiz({ wordIds, isPractice = false }: StackRoutes['Quiz']): Quiz {
+export function useQuiz({ wordIds, isPractice = false, photoQuestions }: StackRoutes['Quiz']): Quiz {
   const store = useStudyStore();
   const { catalogue, language } = useContent();
   const { random, playHaptic } = useServices();
@@ -46,8 +46,10 @@ export function useQuiz({ wordIds, isPractice = false }: StackRoutes['Quiz']): Q
     getNote: (wordId) => store.data.savedWords.get(wordId)?.note,
   };
 
-  const [questions, setQuestions] = useState(() =>
-    generateQuiz(selectQuizWords(store.data, store.getNow(), random, wordIds), QUIZ_LENGTH, context),
+  const [questions, setQuestions] = useState(
+    () =>
+      photoQuestions ??
+      generateQuiz(selectQuizWords(store.data, store.getNow(), random, wordIds), QUIZ_LENGTH, context),
   );
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<Answer[]>([]);
@@ -64,7 +66,7 @@ export function useQuiz({ wordIds, isPractice = false }: StackRoutes['Quiz']): Q
   function submitResponse(response: QuestionResponse): void {
     if (!question || answer) return;
     const isCorrect = isResponseCorrect(question, response);
-    saveQuizAnswer(store, { kind: 'vocab', isPractice }, question.wordId, isCorrect);
+    saveQuizAnswer(store, { kind: photoQuestions ? 'photo' : 'vocab', isPractice }, question.wordId, isCorrect);
     playHaptic(isCorrect ? 'success' : 'error');
     setAnswers([...answers, { response, isCorrect }]);
   }

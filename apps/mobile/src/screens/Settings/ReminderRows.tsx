@@ -1,8 +1,10 @@
+import { HOUR_MS } from '@rootling/domain';
 import { Banner, Column, ListRow, spacing } from '@rootling/ui';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
+import { useFormat } from '../../hooks/useFormat';
 import { ChoiceRow } from './ChoiceRow';
 
 const OFF = -1;
@@ -15,7 +17,8 @@ export function ReminderRows({
   hour: number | null;
   onChange: (hour: number | null) => void;
 }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
   const { reminders, openSystemSettings } = useServices();
   const [hasPermission, setHasPermission] = useState(true);
 
@@ -32,10 +35,9 @@ export function ReminderRows({
     onChange(value === OFF ? null : value);
   }
 
-  const timeFormat = new Intl.DateTimeFormat(i18n.language, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
   const choices = [
     { value: OFF, label: t('reminder.off') },
-    ...REMINDER_HOURS.map((value) => ({ value, label: timeFormat.format(Date.UTC(2000, 0, 1, value)) })),
+    ...REMINDER_HOURS.map((value) => ({ value, label: formatTime(value * HOUR_MS, { timeZone: 'UTC' }) })),
   ];
   return (
     <>

@@ -12,12 +12,16 @@ export function saveQuizAnswer(store: StudyStore, mode: QuizMode, wordId: string
   });
 }
 
-function createAttemptChange(store: StudyStore, attempt: Omit<QuizAttempt, 'at'>): Change {
-  return { kind: 'attempt', key: store.device.createId(), value: { ...attempt, at: store.getNow().at } };
+function createAttemptChange(
+  store: StudyStore,
+  attempt: Omit<QuizAttempt, 'at'>,
+  id = store.device.createId(),
+): Change {
+  return { kind: 'attempt', key: id, value: { ...attempt, at: store.getNow().at } };
 }
 
-export function saveAttempt(store: StudyStore, attempt: Omit<QuizAttempt, 'at'>): void {
-  store.applyChanges([createAttemptChange(store, attempt)]);
+export function saveAttempt(store: StudyStore, attempt: Omit<QuizAttempt, 'at'>, id?: string): void {
+  store.applyChanges([createAttemptChange(store, attempt, id)]);
 }
 
 /** Applies the saved answers, one grade a word. The same transaction clears them, so they are applied exactly once. */

@@ -1,0 +1,3 @@
+export { BattleListener } from './BattleListener';
+export { BattleScreen } from './BattleScreen';
+export { MatchScreen } from './MatchScreen';

@@ -1,0 +1,3 @@
+export { GrammarQuizScreen } from './GrammarQuizScreen';
+export { GrammarScreen } from './GrammarScreen';
+export { SentenceCheckScreen } from './SentenceCheckScreen';

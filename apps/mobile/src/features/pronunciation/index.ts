@@ -1,0 +1,1 @@
+export { PronounceScreen } from './PronounceScreen';

@@ -1,0 +1,2 @@
+export { PhotoScreen } from './PhotoScreen';
+export { TutorScreen, WordTutorScreen } from './TutorScreen';
