@@ -61,7 +61,9 @@ export function readCatalogueSource(directory: string = CONTENT_DIRECTORY): Cata
     block.syntaxErrors.map((reason) => `${block.location}: ${block.id}: ${reason}`),
   );
   const entryProblems = validateCatalogue(entries).map(({ collection, id, reason }) => {
-    const locations = blocks[collection].filter((block) => block.id.toLowerCase() === id.toLowerCase()).map((block) => block.location);
+    const locations = blocks[collection]
+      .filter((block) => block.id.toLowerCase() === id.toLowerCase())
+      .map((block) => block.location);
     return `${locations.join(', ')}: ${id}: ${reason}`;
   });
   return { entries, problems: [...syntaxProblems, ...entryProblems] };

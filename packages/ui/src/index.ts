@@ -24,3 +24,4 @@ export * from './fonts';
 export * from './ThemeContext';
 export * from './themes';
 export * from './tokens';
+export * from './useIsNarrow';

@@ -20,13 +20,20 @@ function areNearSynonyms(first: Word | Morpheme, second: Word | Morpheme): boole
   return [first.id, ...(first.synonymIds ?? [])].some((id) => secondIds.includes(id));
 }
 
+/** True when the English definition of `word` uses `other` or one of its synonyms. */
+function isDefinedBy(word: Word, other: Word): boolean {
+  return tokenizeLatinWords(word.definition.en).some(
+    (token) => token === other.id || other.synonymIds?.includes(token),
+  );
+}
+
 /** True when the meaning of either word could be taken for a right answer about the other. */
 export function areWordsConfusable(catalogue: Catalogue, first: Word, second: Word, language: Language): boolean {
   return (
     areNearSynonyms(first, second) ||
     haveOverlappingGloss(first.definition, second.definition, language) ||
-    tokenizeLatinWords(first.definition.en).includes(second.id) ||
-    tokenizeLatinWords(second.definition.en).includes(first.id) ||
+    isDefinedBy(first, second) ||
+    isDefinedBy(second, first) ||
     catalogue.listRoots(first).some((root) => second.morphemeIds.includes(root.id))
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { createThemedStyles } from '../ThemeContext';
 import { radii, spacing } from '../tokens';
 import { Row } from './Layout';
@@ -27,6 +28,8 @@ interface ChipGroupProps<Value> {
   selectedValue: Value;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
+  /** Keeps the chips on one line that scrolls sideways, instead of wrapping. */
+  isScrolling?: boolean;
 }
 
 export function ChipGroup<Value extends string | number>({
@@ -35,9 +38,10 @@ export function ChipGroup<Value extends string | number>({
   selectedValue,
   getLabel,
   onSelect,
+  isScrolling,
 }: ChipGroupProps<Value>): ReactElement {
-  return (
-    <Row role="radiogroup" aria-label={label} isWrapping>
+  const chips = (
+    <Row role="radiogroup" aria-label={label} isWrapping={!isScrolling}>
       {values.map((value) => (
         <Chip
           key={value}
@@ -50,6 +54,13 @@ export function ChipGroup<Value extends string | number>({
         </Chip>
       ))}
     </Row>
+  );
+  return isScrolling ? (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
   );
 }
 

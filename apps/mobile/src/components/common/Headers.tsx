@@ -1,4 +1,4 @@
-import { Column, IconButton, ProgressBar, Row, Text } from '@rootling/ui';
+import { Column, IconButton, ProgressBar, Row, Text, useIsNarrow } from '@rootling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -12,7 +12,7 @@ interface HeaderProps {
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
   return (
     <Row justify="space-between">
-      <Text variant="title" role="heading">
+      <Text variant={useIsNarrow() ? 'lead' : 'title'} face="bold" role="heading">
         {title}
       </Text>
       <Row>{children}</Row>

@@ -8,7 +8,7 @@ interface ScoreCardProps {
   tone?: Tone;
 }
 
-export function ScoreCard({ title, score, detail, tone = 'success' }: ScoreCardProps): ReactElement {
+export function ScoreCard({ title, score, detail, tone = 'action' }: ScoreCardProps): ReactElement {
   return (
     <Card kind="study" gap="none" align="center">
       <Text variant="heading" role="heading" isCentered>

@@ -39,10 +39,12 @@ function AnswerBubble({ exchange: { answer, source, wordIds } }: { exchange: Exc
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
-    <Card gap="sm" style={styles.answer}>
-      <Text selectable aria-live="polite">
-        {answer}
-      </Text>
+    <Card gap="sm" aria-live="polite" style={styles.answer}>
+      {answer.split('\n').map((line, index) => (
+        <Text key={index} selectable>
+          {line}
+        </Text>
+      ))}
       <Text variant="caption" color="neutral">
         {t(`tutor.sources.${source}`)}
       </Text>

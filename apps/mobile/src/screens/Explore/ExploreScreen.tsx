@@ -8,17 +8,27 @@ import {
   type MorphemeProgress,
   type OriginLanguage,
 } from '@rootling/domain';
-import { ChipGroup, Column, EmptyState, ListContent, ProgressBar, Screen, spacing, Text, Tile } from '@rootling/ui';
+import {
+  ChipGroup,
+  Column,
+  EmptyState,
+  ListContent,
+  ProgressBar,
+  Screen,
+  spacing,
+  Text,
+  Tile,
+  useIsNarrow,
+} from '@rootling/ui';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { StackHeader } from '../../components/common/Headers';
 import { useContent } from '../../hooks/useContent';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStudy } from '../../hooks/useStudy';
 
 const ORIGIN_FILTERS = ['all', 'la', 'grc', 'ang', 'other'] as const;
-const MIN_THREE_COLUMN_WIDTH = 375;
 
 type OriginFilter = (typeof ORIGIN_FILTERS)[number];
 
@@ -60,7 +70,7 @@ export function ExploreScreen(): ReactElement {
   const { t } = useTranslation();
   const { catalogue } = useContent();
   const { data, settings } = useStudy();
-  const columnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const columnCount = useIsNarrow() ? 2 : 3;
   const [kind, setKind] = useState<MorphemeKind>('root');
   const [origin, setOrigin] = useState<OriginFilter>('all');
   const ranking = useMemo(

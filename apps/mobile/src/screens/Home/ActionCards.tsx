@@ -1,4 +1,16 @@
-import { Button, Card, Column, Icon, spacing, Text, type ButtonProps, type IconName, type Tone } from '@rootling/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Icon,
+  Row,
+  spacing,
+  Text,
+  useIsNarrow,
+  type ButtonProps,
+  type IconName,
+  type Tone,
+} from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,24 +27,27 @@ interface ActionCardProps {
 }
 
 function ActionCard({ icon, tone, title, detail, button }: ActionCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const Summary = isNarrow ? Row : Column;
   return (
-    <Card isFlexible justify="space-between" style={styles.card}>
-      <Column gap="xxs">
+    <Card isFlexible={!isNarrow} justify="space-between" style={styles.card}>
+      <Summary gap={isNarrow ? 'md' : 'xxs'}>
         <Icon name={icon} size={28} color={tone} />
-        <Text face="bold" role="heading">
-          {title}
-        </Text>
-        <Text variant="small" color="neutral">
-          {detail}
-        </Text>
-      </Column>
+        <Column gap="xxs" isFlexible={isNarrow}>
+          <Text face="bold" role="heading">
+            {title}
+          </Text>
+          <Text variant="small" color="neutral">
+            {detail}
+          </Text>
+        </Column>
+      </Summary>
       <Button isCompact {...button} />
     </Card>
   );
 }
 
-/** Of the two cards, the one with the filled button is what to do next. */
-export function ReviewCard({ today: { dueCount, nextDueDay, studyDay } }: { today: Today }): ReactElement {
+function ReviewCard({ today: { dueCount, nextDueDay, studyDay } }: { today: Today }): ReactElement {
   const { t } = useTranslation();
   const { formatNextReview } = useFormat();
   const navigation = useStackNavigation();
@@ -51,7 +66,7 @@ export function ReviewCard({ today: { dueCount, nextDueDay, studyDay } }: { toda
   );
 }
 
-export function LearnCard({
+function LearnCard({
   today: { learnBatchSize, learnedCount, dailyNew, dueCount, nextRoots },
 }: {
   today: Today;
@@ -77,6 +92,17 @@ export function LearnCard({
         onPress: () => navigation.navigate('Learn', {}),
       }}
     />
+  );
+}
+
+/** Of the two cards, the one with the filled button is what to do next. */
+export function ActionCards({ today }: { today: Today }): ReactElement {
+  const Layout = useIsNarrow() ? Column : Row;
+  return (
+    <Layout gap="md" align="stretch">
+      <ReviewCard today={today} />
+      <LearnCard today={today} />
+    </Layout>
   );
 }
 

@@ -20,7 +20,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useObservable } from '../../hooks/useObservable';
 import { useSession } from '../../hooks/useSession';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { LearnCard, ReviewCard } from './ActionCards';
+import { ActionCards } from './ActionCards';
 import { SyncProblemBanner } from './SyncProblemBanner';
 import { useToday } from './useToday';
 import { WeekChart } from './WeekChart';
@@ -70,10 +70,7 @@ export function HomeScreen(): ReactElement {
             </Row>
           </Column>
         </Card>
-        <Row gap="md" align="stretch">
-          <ReviewCard today={today} />
-          <LearnCard today={today} />
-        </Row>
+        <ActionCards today={today} />
         <RowGroup>
           <ListRow
             icon="extension-puzzle-outline"

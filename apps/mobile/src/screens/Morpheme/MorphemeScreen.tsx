@@ -50,11 +50,17 @@ export function MorphemeScreen({ route, navigation }: ScreenProps<'Morpheme'>): 
   const footer = (
     <Row isWrapping>
       {unmetWords.length > 0 && (
-        <Button isFlexible label={t('morpheme.learnFamily')} onPress={() => navigation.push('Learn', { morphemeId })} />
+        <Button
+          isFlexible
+          isCompact
+          label={t('morpheme.learnFamily')}
+          onPress={() => navigation.push('Learn', { morphemeId })}
+        />
       )}
       {quizWordIds.length > 0 && (
         <Button
           isFlexible
+          isCompact
           kind="secondary"
           label={t('morpheme.quizFamily')}
           onPress={() => navigation.push('Quiz', { wordIds: quizWordIds })}

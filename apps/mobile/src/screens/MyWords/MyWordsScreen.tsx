@@ -94,6 +94,7 @@ export function MyWordsScreen(): ReactElement {
       ) : null}
       {hasSavedWords && (
         <ChipGroup
+          isScrolling
           label={t('myWords.filter')}
           values={SAVED_WORD_FILTERS}
           selectedValue={filter}

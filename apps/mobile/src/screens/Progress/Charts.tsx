@@ -64,7 +64,10 @@ export function StudyCalendar({
         gutterSize={CALENDAR_GUTTER}
         colors={heatScale}
         emptyColor={colors.inset}
-        getMonthLabel={(_monthIndex, date) => formatStudyDay(date.getTime() / DAY_MS, { month: 'short' })}
+        // The first column can fall late in a month, where its label would overlap the next.
+        getMonthLabel={(_monthIndex, date) =>
+          date.getUTCDate() > 14 ? '' : formatStudyDay(date.getTime() / DAY_MS, { month: 'short' })
+        }
         // Study day 3 was a Sunday, which is weekday 0.
         getWeekdayLabel={(weekday) => formatStudyDay(3 + weekday, { weekday: 'narrow' })}
         accessibilityLabel={summary}

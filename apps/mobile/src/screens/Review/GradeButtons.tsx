@@ -1,5 +1,5 @@
 import { createCard, gradeCard, GRADES, type Grade } from '@rootling/domain';
-import { Row, Text, Tile } from '@rootling/ui';
+import { Row, Text, Tile, useIsNarrow } from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +10,13 @@ import { useStudy } from '../../hooks/useStudy';
 export function GradeButtons({ wordId, onGrade }: { wordId: string; onGrade: (grade: Grade) => void }): ReactElement {
   const { t } = useTranslation();
   const { data, now } = useStudy();
+  const labelVariant = useIsNarrow() ? 'caption' : 'body';
   const card = data.cards.get(wordId) ?? createCard(wordId, now);
   return (
-    <Row gap="xs" align="stretch">
+    <Row gap="xs" align="stretch" isWrapping>
       {GRADES.map((grade) => (
         <Tile key={grade} tone={GRADE_TONES[grade]} onPress={() => onGrade(grade)} style={styles.button}>
-          <Text face="bold" color={GRADE_TONES[grade]} isCentered>
+          <Text variant={labelVariant} face="bold" color={GRADE_TONES[grade]} isCentered>
             {t(`grades.${grade}`)}
           </Text>
           <Text variant="caption" color={GRADE_TONES[grade]} isCentered>
@@ -28,5 +29,5 @@ export function GradeButtons({ wordId, onGrade }: { wordId: string; onGrade: (gr
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '21%' },
+  button: { flexGrow: 1, minWidth: '21%' },
 });
