@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '@rootling/dev-server';
+import { getFixturePath } from './support/fixtures';
 
 export default defineConfig({
   fullyParallel: true,
@@ -18,6 +19,13 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // The microphone is denied until a test grants it, and then plays this file.
+      args: [
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-audio-capture=${getFixturePath('benevolent.wav')}%noloop`,
+      ],
+    },
   },
 });

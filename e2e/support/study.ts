@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { splitGlosses } from '@rootling/domain';
 import { getClue } from '../../packages/domain/src/quiz/clues';
-import { catalogue, getButton, getGroup, getHeading, getText } from './app';
+import { catalogue, entries, getButton, getGroup, getHeading, getText } from './app';
 
 export async function completeOnboarding(page: Page, goal: string, level: number) {
   await getButton(page, 'Continue').click();
@@ -96,4 +96,12 @@ export async function advanceToQuestion(page: Page, expectedType: string, wordId
     await answerQuestion(page, type, wordIds);
     await getButton(page, 'Continue').click();
   }
+}
+
+/** Chooses the right option of the grammar item on screen, and returns the item. */
+export async function answerGrammarItem(page: Page, optionsLabel = 'Answers') {
+  const prompt = await getText(page, /___/).innerText();
+  const item = entries.grammarItems.find((candidate) => candidate.prompt === prompt);
+  await getGroup(page, optionsLabel).getByRole('button').nth(item.answerIndex).click();
+  return item;
 }
