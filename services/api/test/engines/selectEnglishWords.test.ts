@@ -9,8 +9,8 @@ function createBlock(lines: string[]): TextBlock {
   return { lines: lines.map((line) => line.split(' ')) };
 }
 
-test('leaves out words that are not in the dictionary', () => {
-  expect(selectEnglishWords([createBlock(['welcome to heathrow airport'])])).toEqual(['welcome', 'to', 'airport']);
+test('keeps a word of English text that the dictionary lacks', () => {
+  expect(selectEnglishWords([createBlock(['the mediterranean coast'])])).toEqual(['the', 'mediterranean', 'coast']);
 });
 
 test('rejects foreign text that shares words with English', () => {

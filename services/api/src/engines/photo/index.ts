@@ -1,7 +1,7 @@
 import { createEnginePool } from '../enginePool';
 import { checkPhotoHeader } from './decodePhoto';
 
-/** An upside-down book page, the slowest input, takes about a quarter of this. */
+/** Allows for a dense page that is read in all four rotations. */
 const TIMEOUT_MS = 45_000;
 const MAX_QUEUE_LENGTH = 4;
 

@@ -8,14 +8,15 @@ const MIN_ENGLISH_HEADWORD_SHARE = 0.85;
 /** A texture is sometimes read as a shorter word. */
 const MIN_LONGEST_WORD_LENGTH = 4;
 
-/** Returns the distinct English words of English text or of an English glossary, and [] for any other text. */
+/** Returns the distinct words of English text, the English words of a glossary, and [] for any other text. */
 export function selectEnglishWords(blocks: readonly TextBlock[]): string[] {
   const lines = blocks.flatMap((block) => block.lines);
   const words = lines.flat();
   const englishWords = words.filter((word) => ENGLISH_DICTIONARY.has(word));
   if (!englishWords.some((word) => word.length >= MIN_LONGEST_WORD_LENGTH)) return [];
+  if (getEnglishShare(words) >= MIN_ENGLISH_SHARE) return [...new Set(words)];
   const hasGlossary = isGlossary(lines) || blocks.some((block) => isGlossary(block.lines));
-  return hasGlossary || getEnglishShare(words) >= MIN_ENGLISH_SHARE ? [...new Set(englishWords)] : [];
+  return hasGlossary ? [...new Set(englishWords)] : [];
 }
 
 /** A vocabulary list with translations is only half English, but its lines start with English words. */

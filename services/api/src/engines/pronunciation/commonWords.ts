@@ -18,6 +18,6 @@ export function selectCommonWords(catalogueWords: readonly Word[]): string[] {
         second.frequency - first.frequency || first.band - second.band || (first.lemma < second.lemma ? -1 : 1),
     )
     .slice(0, COMMON_WORD_COUNT)
-    .map((word) => word.lemma);
+    .map((word) => word.lemma.toLowerCase());
   return [...new Set([...FUNCTION_WORDS, ...frequentLemmas])];
 }

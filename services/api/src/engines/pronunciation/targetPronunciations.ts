@@ -7,7 +7,7 @@ const VARIANT_SUFFIXES = ['', '(2)', '(3)', '(4)'];
 
 /** Returns the phones of the word's IPA, then those of the dictionary's variants, such as the two of "either". */
 export function listPronunciations(decoder: Decoder, { lemma, ipa }: TargetWord): string[][] {
-  const variants = VARIANT_SUFFIXES.map((suffix) => decoder.lookup_word(lemma + suffix));
+  const variants = VARIANT_SUFFIXES.map((suffix) => decoder.lookup_word(lemma.toLowerCase() + suffix));
   const pronunciations = [convertIpaToPhones(ipa).join(' '), ...variants].filter(Boolean);
   // Many Americans say "caught" as "cot".
   const mergedPronunciations = pronunciations.map((pronunciation) => pronunciation.replaceAll(/AO(?! R)/g, 'AA'));
