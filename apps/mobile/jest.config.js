@@ -11,7 +11,11 @@ function createProject(platform) {
       ...preset.transform,
       '\\.[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          plugins: ['dynamic-import-node'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
       ],
     },
     testMatch: ['<rootDir>/test/native/*.test.tsx'],

@@ -3,8 +3,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { StorageNotice } from './components/common/StorageNotice';
 import { ServicesContext } from './context/ServicesContext';
@@ -23,9 +22,7 @@ function ThemedRoot({ preference, children }: { preference: Preferences['theme']
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
-        {children}
-      </GestureHandlerRootView>
+      <View style={{ flex: 1, backgroundColor: theme.colors.page }}>{children}</View>
     </ThemeContext>
   );
 }

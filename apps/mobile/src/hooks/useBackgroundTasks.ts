@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { loadLocale } from '../locales';
+import { runAfterPaint } from './runAfterPaint';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useObservable } from './useObservable';
 import { useStudySettings, useStudyStore } from './useStudy';
 
 const DAY_CHECK_INTERVAL_MS = 10_000;
-
-/** Runs `task` once the next frame is on screen, and returns a function that cancels it. */
-function runAfterPaint(task: () => void): () => void {
-  let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(task)));
-  return () => cancelAnimationFrame(frame);
-}
 
 function useDisplayLanguage(): void {
   const { i18n } = useTranslation();

@@ -1,26 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from '@rootling/ui';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import type { StackRoutes } from '../constants/routes';
 import { BattleListener, MatchScreen } from '../features/battle';
-import { GrammarQuizScreen, GrammarScreen, SentenceCheckScreen } from '../features/grammar';
-import { PronounceScreen } from '../features/pronunciation';
-import { PeopleScreen } from '../features/social';
-import { PhotoScreen, WordTutorScreen } from '../features/tutor';
-import { ExploreScreen } from '../screens/Explore/ExploreScreen';
-import { LearnScreen } from '../screens/Learn/LearnScreen';
-import { MorphemeScreen } from '../screens/Morpheme/MorphemeScreen';
-import { PremiumScreen } from '../screens/Premium/PremiumScreen';
-import { KnownWordsScreen } from '../screens/Progress/KnownWordsScreen';
-import { ProgressScreen } from '../screens/Progress/ProgressScreen';
-import { QuizScreen } from '../screens/Quiz/QuizScreen';
-import { ReviewScreen } from '../screens/Review/ReviewScreen';
-import { SearchScreen } from '../screens/Search/SearchScreen';
-import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { runAfterPaint } from '../hooks/runAfterPaint';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
-import { WordScreen } from '../screens/Word/WordScreen';
+import { getDeferredScreen, loadDeferredScreens } from './getDeferredScreen';
 import { renderCatalogueScreen, renderScreen } from './layouts';
 import { linking } from './linking';
 import { TabNavigator } from './TabNavigator';
@@ -33,33 +19,38 @@ export function RootNavigator(): ReactElement {
     () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }),
     [isDark, colors],
   );
+  useEffect(() => runAfterPaint(loadDeferredScreens), []);
   return (
     <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreen}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Premium" component={PremiumScreen} />
+        <Stack.Screen name="Settings" component={getDeferredScreen('SettingsScreen')} />
+        <Stack.Screen name="Privacy" component={getDeferredScreen('PrivacyScreen')} />
+        <Stack.Screen name="Premium" component={getDeferredScreen('PremiumScreen')} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="People" component={PeopleScreen} />
-        <Stack.Screen name="SentenceCheck" component={SentenceCheckScreen} />
+        <Stack.Screen name="People" component={getDeferredScreen('PeopleScreen')} />
+        <Stack.Screen name="SentenceCheck" component={getDeferredScreen('SentenceCheckScreen')} />
         <Stack.Group screenLayout={renderCatalogueScreen}>
-          <Stack.Screen name="Learn" component={LearnScreen} />
+          <Stack.Screen name="Learn" component={getDeferredScreen('LearnScreen')} />
           {/* On iOS the back gesture would compete with swiping a card to the right. */}
-          <Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
-          <Stack.Screen name="Quiz" component={QuizScreen} />
-          <Stack.Screen name="Word" component={WordScreen} />
-          <Stack.Screen name="Morpheme" component={MorphemeScreen} />
-          <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Explore" component={ExploreScreen} />
-          <Stack.Screen name="Progress" component={ProgressScreen} />
-          <Stack.Screen name="KnownWords" component={KnownWordsScreen} />
+          <Stack.Screen
+            name="Review"
+            component={getDeferredScreen('ReviewScreen')}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="Quiz" component={getDeferredScreen('QuizScreen')} />
+          <Stack.Screen name="Word" component={getDeferredScreen('WordScreen')} />
+          <Stack.Screen name="Morpheme" component={getDeferredScreen('MorphemeScreen')} />
+          <Stack.Screen name="Search" component={getDeferredScreen('SearchScreen')} />
+          <Stack.Screen name="Explore" component={getDeferredScreen('ExploreScreen')} />
+          <Stack.Screen name="Progress" component={getDeferredScreen('ProgressScreen')} />
+          <Stack.Screen name="KnownWords" component={getDeferredScreen('KnownWordsScreen')} />
           <Stack.Screen name="Match" component={MatchScreen} />
-          <Stack.Screen name="WordTutor" component={WordTutorScreen} />
-          <Stack.Screen name="Photo" component={PhotoScreen} />
-          <Stack.Screen name="Pronounce" component={PronounceScreen} />
-          <Stack.Screen name="Grammar" component={GrammarScreen} />
-          <Stack.Screen name="GrammarQuiz" component={GrammarQuizScreen} />
+          <Stack.Screen name="WordTutor" component={getDeferredScreen('WordTutorScreen')} />
+          <Stack.Screen name="Photo" component={getDeferredScreen('PhotoScreen')} />
+          <Stack.Screen name="Pronounce" component={getDeferredScreen('PronounceScreen')} />
+          <Stack.Screen name="Grammar" component={getDeferredScreen('GrammarScreen')} />
+          <Stack.Screen name="GrammarQuiz" component={getDeferredScreen('GrammarQuizScreen')} />
         </Stack.Group>
       </Stack.Navigator>
       <BattleListener />

@@ -5,12 +5,10 @@ import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRoutes } from '../constants/routes';
 import { BattleScreen } from '../features/battle';
-import { RankingsScreen } from '../features/rankings';
-import { TutorScreen } from '../features/tutor';
 import { useIsOnboarded } from '../hooks/useStudy';
 import { HomeScreen } from '../screens/Home/HomeScreen';
-import { MyWordsScreen } from '../screens/MyWords/MyWordsScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { getDeferredScreen } from './getDeferredScreen';
 import { renderCatalogueScreen, renderScreen } from './layouts';
 import { getTabBarClearance, TabBar } from './TabBar';
 
@@ -42,11 +40,11 @@ export function TabNavigator(): ReactElement {
         screenLayout={renderScreen}
         tabBar={(props) => !isKeyboardOpen && <TabBar {...props} />}
       >
-        <Tabs.Screen name="MyWords" component={MyWordsScreen} layout={renderCatalogueScreen} />
-        <Tabs.Screen name="Tutor" component={TutorScreen} layout={renderCatalogueScreen} />
+        <Tabs.Screen name="MyWords" component={getDeferredScreen('MyWordsScreen')} layout={renderCatalogueScreen} />
+        <Tabs.Screen name="Tutor" component={getDeferredScreen('TutorScreen')} layout={renderCatalogueScreen} />
         <Tabs.Screen name="Home" component={HomeScreen} />
         <Tabs.Screen name="Battle" component={BattleScreen} />
-        <Tabs.Screen name="Rankings" component={RankingsScreen} />
+        <Tabs.Screen name="Rankings" component={getDeferredScreen('RankingsScreen')} />
       </Tabs.Navigator>
     </BottomInsetContext>
   );

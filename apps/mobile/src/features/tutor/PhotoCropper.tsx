@@ -2,7 +2,7 @@ import { createThemedStyles, sizes } from '@rootling/ui';
 import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { CropArea, Photo } from '../../services/interfaces';
 
 const CORNERS = [
@@ -52,37 +52,39 @@ export function PhotoCropper({ photo, area, onChange }: PhotoCropperProps): Reac
   };
 
   return (
-    <View style={[styles.frame, { width, height }]}>
-      <Image source={{ uri: photo.uri }} aria-label={t('photo.image')} style={{ width, height }} />
-      <View style={[StyleSheet.absoluteFill, styles.shade, shadeWidths]}>
-        <View style={styles.selection} />
-      </View>
-      {CORNERS.map(([horizontalEdge, verticalEdge]) => {
-        const drag = Gesture.Pan()
-          .runOnJS(true)
-          .minDistance(0)
-          .onChange(({ changeX, changeY }) =>
-            onChange((current) =>
-              moveEdge(moveEdge(current, horizontalEdge, changeX / width), verticalEdge, changeY / height),
-            ),
+    <GestureHandlerRootView style={styles.frame}>
+      <View style={{ width, height }}>
+        <Image source={{ uri: photo.uri }} aria-label={t('photo.image')} style={{ width, height }} />
+        <View style={[StyleSheet.absoluteFill, styles.shade, shadeWidths]}>
+          <View style={styles.selection} />
+        </View>
+        {CORNERS.map(([horizontalEdge, verticalEdge]) => {
+          const drag = Gesture.Pan()
+            .runOnJS(true)
+            .minDistance(0)
+            .onChange(({ changeX, changeY }) =>
+              onChange((current) =>
+                moveEdge(moveEdge(current, horizontalEdge, changeX / width), verticalEdge, changeY / height),
+              ),
+            );
+          return (
+            <GestureDetector key={horizontalEdge + verticalEdge} gesture={drag}>
+              <View
+                testID={`crop-${verticalEdge}-${horizontalEdge}`}
+                style={[styles.handle, { left: area[horizontalEdge] * width, top: area[verticalEdge] * height }]}
+              >
+                <View style={styles.knob} />
+              </View>
+            </GestureDetector>
           );
-        return (
-          <GestureDetector key={horizontalEdge + verticalEdge} gesture={drag}>
-            <View
-              testID={`crop-${verticalEdge}-${horizontalEdge}`}
-              style={[styles.handle, { left: area[horizontalEdge] * width, top: area[verticalEdge] * height }]}
-            >
-              <View style={styles.knob} />
-            </View>
-          </GestureDetector>
-        );
-      })}
-    </View>
+        })}
+      </View>
+    </GestureHandlerRootView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  frame: { alignSelf: 'center', marginVertical: sizes.touchTarget / 2 },
+  frame: { alignSelf: 'center', padding: sizes.touchTarget / 2 },
   shade: { borderColor: colors.backdrop },
   selection: { flex: 1, borderWidth: 2, borderColor: colors.accent },
   handle: {

@@ -1,9 +1,9 @@
 import { getHeadword, type SavedWord } from '@rootling/domain';
-import { Column, createThemedStyles, Icon, IconButton, radii, Row, spacing } from '@rootling/ui';
+import { createThemedStyles, Icon, IconButton, radii, Row, spacing } from '@rootling/ui';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DueTag } from '../../components/words/StatusTags';
@@ -45,7 +45,7 @@ export const SavedWordRow = memo(function SavedWordRow({
 
   return (
     <Row>
-      <Column isFlexible>
+      <GestureHandlerRootView>
         <View style={styles.deleteBackground}>
           <Icon name="trash-outline" color="onAction" />
         </View>
@@ -54,7 +54,7 @@ export const SavedWordRow = memo(function SavedWordRow({
             <WordRow wordId={wordId} note={note} trailing={<DueTag wordId={wordId} />} onPress={openWord} />
           </Animated.View>
         </GestureDetector>
-      </Column>
+      </GestureHandlerRootView>
       {isEditing && (
         <IconButton
           icon="trash-outline"

@@ -3,7 +3,7 @@ import { Card, createThemedStyles, Icon, radii, shadows, spacing, Tag, Text, Tou
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { WordBody } from '../../components/words/WordBody';
@@ -45,7 +45,7 @@ export function ReviewDeck({ wordId, isRevealed, remainingCount, onReveal, onGra
   const againHintStyle = useAnimatedStyle(() => ({ opacity: Math.max(0, -offset.get() / SWIPE_DISTANCE) }));
 
   return (
-    <View style={styles.deck}>
+    <GestureHandlerRootView style={styles.deck}>
       {remainingCount > 1 && <View style={[styles.lowerCard, styles.thirdCard]} />}
       {remainingCount > 0 && <View style={[styles.lowerCard, styles.secondCard]} />}
       <GestureDetector gesture={swipe} touchAction="pan-y">
@@ -71,7 +71,7 @@ export function ReviewDeck({ wordId, isRevealed, remainingCount, onReveal, onGra
           </Animated.View>
         </Animated.View>
       </GestureDetector>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
