@@ -1,6 +1,13 @@
 // Writes the packs that the app loads with `import()`: one for each band and one for each display language.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { attachSynonyms, BANDS, extractLanguagePack, GLOSS_LANGUAGES, removeTranslations } from '@rootling/domain';
+import {
+  attachSynonyms,
+  BANDS,
+  compareByDifficulty,
+  extractLanguagePack,
+  GLOSS_LANGUAGES,
+  removeTranslations,
+} from '@rootling/domain';
 import { loadCatalogue } from '../src';
 
 const OUTPUT_DIRECTORY = new URL('../generated/', import.meta.url);
@@ -11,7 +18,7 @@ function writePack(name: string, content: unknown): void {
 
 const entries = attachSynonyms(loadCatalogue());
 // Language packs are positional, so the words must be in the order in which the app joins the band packs.
-entries.words.sort((first, second) => first.band - second.band);
+entries.words.sort(compareByDifficulty);
 const englishEntries = removeTranslations(entries);
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

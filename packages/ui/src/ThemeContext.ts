@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { lightTheme, type Theme } from './themes';
 
 export const ThemeContext = createContext<Theme>(lightTheme);
@@ -19,4 +19,13 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     sheets.set(theme, sheet);
     return sheet;
   };
+}
+
+/** Makes one style for each token. On the web a registered style is a cached class, and renders faster than an inline one. */
+export function createStylesByKey<Key extends string, Token>(
+  tokens: Record<Key, Token>,
+  buildStyle: (token: Token) => TextStyle,
+): Record<Key, TextStyle> {
+  const entries = Object.entries<Token>(tokens).map(([key, token]) => [key, buildStyle(token)]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<Key, TextStyle>);
 }

@@ -3,6 +3,7 @@ export * from './components/Button';
 export * from './components/Card';
 export * from './components/Chips';
 export * from './components/ChoiceList';
+export * from './components/Deferred';
 export * from './components/Dialog';
 export * from './components/EmptyState';
 export * from './components/Figures';

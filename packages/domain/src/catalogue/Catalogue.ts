@@ -1,7 +1,15 @@
 import { groupByKeys } from '../collections';
 import type { Morpheme, MorphemeKind, PartOfSpeech, Word } from './types';
 
-/** Read-only indexes over words and morphemes. Lists leave out retired entries; look-ups by id include them. */
+/** Sorts the easier and more frequent word first. */
+export function compareByDifficulty(first: Word, second: Word): number {
+  return first.band - second.band || second.frequency - first.frequency || (first.id < second.id ? -1 : 1);
+}
+
+/**
+ * Read-only indexes over words and morphemes. Every list of words has the easiest first.
+ * Lists leave out retired entries; look-ups by id include them.
+ */
 export class Catalogue {
   readonly words: readonly Word[];
   readonly morphemes: readonly Morpheme[];
@@ -18,7 +26,7 @@ export class Catalogue {
   constructor(words: readonly Word[], morphemes: readonly Morpheme[]) {
     this.wordsById = new Map(words.map((word) => [word.id, word]));
     this.morphemesById = new Map(morphemes.map((morpheme) => [morpheme.id, morpheme]));
-    this.words = [...this.wordsById.values()].filter((word) => !word.retired);
+    this.words = [...this.wordsById.values()].filter((word) => !word.retired).sort(compareByDifficulty);
     this.morphemes = [...this.morphemesById.values()].filter((morpheme) => !morpheme.retired);
     this.wordsByMorphemeId = groupByKeys(this.words, (word) => word.morphemeIds);
     this.wordsByBand = groupByKeys(this.words, (word) => [word.band]);

@@ -1,6 +1,5 @@
 import { groupByKeys } from '../collections';
 import type { Catalogue } from './Catalogue';
-import { compareByDifficulty } from './morphemes';
 import type { Word } from './types';
 
 export interface FamilyBranch {
@@ -15,7 +14,7 @@ function countSharedSegments(first: Word, second: Word): number {
 
 /** Groups a root's family into branches, easiest first. A word's base is the word made of its parts less an affix. */
 export function buildFamilyTree(catalogue: Catalogue, rootId: string): FamilyBranch[] {
-  const family = [...catalogue.listFamily(rootId)].sort(compareByDifficulty);
+  const family = catalogue.listFamily(rootId);
   const wordsByParts = groupByKeys(family, (word) => [word.morphemeIds.join()]);
 
   function findBase(word: Word): Word | undefined {

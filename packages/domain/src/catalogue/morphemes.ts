@@ -51,21 +51,16 @@ export function listTwins(catalogue: Catalogue, morpheme: Morpheme): Morpheme[] 
   return catalogue.morphemes.filter((other) => areTwins(morpheme, other));
 }
 
-/** Sorts the easier and more frequent word first. */
-export function compareByDifficulty(first: Word, second: Word): number {
-  return first.band - second.band || second.frequency - first.frequency || (first.id < second.id ? -1 : 1);
-}
-
-/** The other words that share a root with `word`, easiest first. The families of two roots take turns. */
-export function listRelatives(catalogue: Catalogue, word: Word): Word[] {
+/** Up to `count` other words that share a root with `word`, easiest first. The families of two roots take turns. */
+export function listRelatives(catalogue: Catalogue, word: Word, count: number): Word[] {
   const rankedRelatives = catalogue.listRoots(word).flatMap((root) =>
     catalogue
       .listFamily(root.id)
       .filter((other) => other.id !== word.id)
-      .sort(compareByDifficulty)
+      .slice(0, count)
       .map((relative, rank) => ({ relative, rank })),
   );
   return removeDuplicates(
     rankedRelatives.sort((first, second) => first.rank - second.rank).map(({ relative }) => relative),
-  );
+  ).slice(0, count);
 }

@@ -1,7 +1,7 @@
 import MiniSearch, { type SearchOptions } from 'minisearch';
-import type { Catalogue } from '../catalogue/Catalogue';
+import { compareByDifficulty, type Catalogue } from '../catalogue/Catalogue';
 import { listSpellings } from '../catalogue/inflections';
-import { compareByDifficulty, isOwnRoot } from '../catalogue/morphemes';
+import { isOwnRoot } from '../catalogue/morphemes';
 import type { Morpheme, Word } from '../catalogue/types';
 import { removeDuplicates } from '../collections';
 import { localizeText, type Language } from '../languages';

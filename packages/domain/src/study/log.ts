@@ -36,7 +36,7 @@ export interface DayTotals {
 /** Summer time moves the offset by one hour, so a larger move east means travel. */
 const MIN_TRAVEL_OFFSET_MINUTES = 120;
 
-export function convertToDayTotals({ studyDay, utcOffsetMinutes, action }: LogEntry): DayTotals {
+function convertToDayTotals({ studyDay, utcOffsetMinutes, action }: LogEntry): DayTotals {
   const isReview = action !== 'learn' && action !== 'practice';
   return {
     studyDay,
@@ -48,24 +48,24 @@ export function convertToDayTotals({ studyDay, utcOffsetMinutes, action }: LogEn
   };
 }
 
-export function addDayTotals(sum: DayTotals | undefined, addend: DayTotals): DayTotals {
-  if (!sum) return addend;
-  return {
-    studyDay: sum.studyDay,
-    utcOffsetMinutes: Math.max(sum.utcOffsetMinutes, addend.utcOffsetMinutes),
-    learnedCount: sum.learnedCount + addend.learnedCount,
-    reviewCount: sum.reviewCount + addend.reviewCount,
-    passCount: sum.passCount + addend.passCount,
-    practiceCount: sum.practiceCount + addend.practiceCount,
-  };
+function addDayTotals(totalsByDay: Map<number, DayTotals>, addend: DayTotals): void {
+  const sum = totalsByDay.get(addend.studyDay);
+  if (!sum) {
+    totalsByDay.set(addend.studyDay, { ...addend });
+    return;
+  }
+  sum.utcOffsetMinutes = Math.max(sum.utcOffsetMinutes, addend.utcOffsetMinutes);
+  sum.learnedCount += addend.learnedCount;
+  sum.reviewCount += addend.reviewCount;
+  sum.passCount += addend.passCount;
+  sum.practiceCount += addend.practiceCount;
 }
 
 /** Totals by study day, from the log and from the `archivedTotals` of entries that have left it. */
 export function sumDayTotals(log: Iterable<LogEntry>, archivedTotals: Iterable<DayTotals>): Map<number, DayTotals> {
   const totalsByDay = new Map<number, DayTotals>();
-  for (const totals of [...archivedTotals, ...Array.from(log, convertToDayTotals)]) {
-    totalsByDay.set(totals.studyDay, addDayTotals(totalsByDay.get(totals.studyDay), totals));
-  }
+  for (const totals of archivedTotals) addDayTotals(totalsByDay, totals);
+  for (const entry of log) addDayTotals(totalsByDay, convertToDayTotals(entry));
   return totalsByDay;
 }
 

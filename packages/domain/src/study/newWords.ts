@@ -1,5 +1,5 @@
 import type { Catalogue } from '../catalogue/Catalogue';
-import { compareByDifficulty, isOwnRoot } from '../catalogue/morphemes';
+import { isOwnRoot } from '../catalogue/morphemes';
 import { BANDS, type Morpheme, type Word } from '../catalogue/types';
 import { groupByKeys } from '../collections';
 import type { LogEntry } from './log';
@@ -74,10 +74,7 @@ export function selectFamilyWords(
   return catalogue
     .listFamily(morphemeId)
     .filter((word) => !hasMetWord(data, word.id))
-    .sort(
-      (first, second) =>
-        Number(first.band < startBand) - Number(second.band < startBand) || compareByDifficulty(first, second),
-    )
+    .sort((first, second) => Number(first.band < startBand) - Number(second.band < startBand))
     .slice(0, count)
     .map((word) => word.id);
 }

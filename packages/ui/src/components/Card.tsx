@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { createThemedStyles, useTheme } from '../ThemeContext';
+import { createThemedStyles } from '../ThemeContext';
 import type { Tone } from '../themes';
 import { radii, shadows, spacing } from '../tokens';
 import { Column, type LayoutProps } from './Layout';
+import { useToneStyle } from './OutlinedRow';
 
 interface CardProps extends LayoutProps {
   kind?: 'raised' | 'study' | 'inset';
@@ -12,8 +13,7 @@ interface CardProps extends LayoutProps {
 
 export function Card({ kind = 'raised', tone, style, ...props }: CardProps): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme();
-  return <Column style={[styles[kind], tone && { backgroundColor: tones[tone].fill }, style]} {...props} />;
+  return <Column style={[styles[kind], useToneStyle(tone), style]} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

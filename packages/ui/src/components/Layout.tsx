@@ -1,36 +1,60 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { createStylesByKey } from '../ThemeContext';
 import { spacing, type Spacing } from '../tokens';
 
 export interface LayoutProps extends ViewProps {
   gap?: Spacing;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the free space along the parent's main axis. */
   isFlexible?: boolean;
+  isWrapping?: boolean;
 }
 
-export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }: LayoutProps): ReactElement {
+function renderLayout(
+  baseStyle: ViewStyle,
+  { gap, align, justify, isFlexible, isWrapping, style, ...props }: LayoutProps,
+): ReactElement {
   return (
     <View
-      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify }, isFlexible && styles.flexible, style]}
+      style={[
+        baseStyle,
+        gap && gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        isFlexible && styles.flexible,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-export function Row({
-  gap = 'sm',
-  align = 'center',
-  isWrapping,
-  style,
-  ...props
-}: LayoutProps & { isWrapping?: boolean }): ReactElement {
-  return <Column gap={gap} align={align} style={[styles.row, isWrapping && styles.wrapping, style]} {...props} />;
+export function Column(props: LayoutProps): ReactElement {
+  return renderLayout(styles.column, props);
 }
 
+export function Row(props: LayoutProps): ReactElement {
+  return renderLayout(styles.row, props);
+}
+
+const gapStyles = createStylesByKey(spacing, (gap) => ({ gap }));
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-between': { justifyContent: 'space-between' },
+});
 const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexible: { flex: 1 },
-  row: { flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap' },
 });

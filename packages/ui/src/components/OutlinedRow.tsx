@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import { createThemedStyles, useTheme } from '../ThemeContext';
+import { createStylesByKey, createThemedStyles } from '../ThemeContext';
 import type { Tone } from '../themes';
 import { radii, sizes, spacing } from '../tokens';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** The fill and border of `tone`; undefined without one. */
 export function useToneStyle(tone: Tone | undefined): ViewStyle | undefined {
-  const { tones } = useTheme();
-  return tone && { backgroundColor: tones[tone].fill, borderColor: tones[tone].border };
+  const toneStyles = useToneStyles();
+  return tone && toneStyles[tone];
 }
 
 /** A free-standing row: a word in a list, an answer, a choice. */
@@ -23,6 +23,9 @@ export function Tile({ tone, style, ...props }: TouchableProps & { tone?: Tone }
   return <Touchable style={[styles.outlined, styles.tile, useToneStyle(tone), style]} {...props} />;
 }
 
+const useToneStyles = createThemedStyles(({ tones }) =>
+  createStylesByKey(tones, ({ fill, border }) => ({ backgroundColor: fill, borderColor: border })),
+);
 const useStyles = createThemedStyles(({ colors }) => ({
   outlined: { borderWidth: 1, borderRadius: radii.row, borderColor: colors.hairline, backgroundColor: colors.card },
   row: {

@@ -80,7 +80,7 @@ export function ListContent<Item>(props: FlatListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       style={styles.screen}
       contentContainerStyle={useContentStyle()}
       {...props}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../ThemeContext';
 import type { Tone } from '../themes';
 import { radii, spacing } from '../tokens';
+import { useToneStyle } from './OutlinedRow';
 import { Text } from './Text';
 
 export interface TagProps {
@@ -11,9 +11,8 @@ export interface TagProps {
 }
 
 export function Tag({ label, tone = 'action' }: TagProps): ReactElement {
-  const { tones } = useTheme();
   return (
-    <View style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.tag, useToneStyle(tone)]}>
       <Text variant="caption" face="bold" color={tone}>
         {label}
       </Text>

@@ -12,7 +12,7 @@ export function Relatives({ word }: { word: Word }): ReactElement | null {
   const { t } = useTranslation();
   const { catalogue } = useContent();
   const navigation = useStackNavigation();
-  const relatives = listRelatives(catalogue, word).slice(0, MAX_RELATIVES);
+  const relatives = listRelatives(catalogue, word, MAX_RELATIVES);
   if (relatives.length === 0) return null;
   const rootIds = catalogue.listRoots(word).map((root) => root.id);
   return (

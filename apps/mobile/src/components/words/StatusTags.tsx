@@ -13,10 +13,9 @@ export const STATUS_TONES: Record<WordStatus, Tone | undefined> = {
 };
 export const GRADE_TONES: Record<Grade, Tone> = { again: 'danger', hard: 'warning', good: 'action', easy: 'success' };
 
-/** Renders nothing for a word that the learner has not met. */
-export function StatusTag({ status }: { status: WordStatus }): ReactElement | null {
+export function StatusTag({ status }: { status: WordStatus }): ReactElement {
   const { t } = useTranslation();
-  return status === 'unmet' ? null : <Tag label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />;
+  return <Tag label={t(`statuses.${status}`)} tone={STATUS_TONES[status] ?? 'neutral'} />;
 }
 
 /** When a word is next due, or its status where that says more. */
@@ -26,8 +25,7 @@ export function DueTag({ wordId }: { wordId: string }): ReactElement {
   const { data, now } = useStudy();
   const status = getWordStatus(data, wordId);
   const card = data.cards.get(wordId);
-  if (status === 'known') return <StatusTag status={status} />;
-  if (!card) return <Tag label={t('statuses.unmet')} tone="neutral" />;
+  if (!card || status === 'known') return <StatusTag status={status} />;
   if (isDue(card, now.studyDay)) return <Tag label={formatDueIn(0)} tone="warning" />;
   return status === 'mastered' ? (
     <StatusTag status={status} />

@@ -1,5 +1,5 @@
 import { getLiteralSense, listWordForms, localizeText, markWordForms } from '@rootling/domain';
-import { Banner, Card, Column, SectionLabel, Span, Text } from '@rootling/ui';
+import { Banner, Card, Column, Deferred, SectionLabel, Span, Text } from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContent } from '../../hooks/useContent';
@@ -63,7 +63,9 @@ export function WordBody({ wordId }: { wordId: string }): ReactElement {
         )}
         <Text variant="small">{word.story}</Text>
       </Card>
-      <Relatives word={word} />
+      <Deferred>
+        <Relatives word={word} />
+      </Deferred>
     </>
   );
 }

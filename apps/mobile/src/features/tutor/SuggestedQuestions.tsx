@@ -22,7 +22,7 @@ export function SuggestedQuestions({
   const { t } = useTranslation();
   const { catalogue } = useContent();
   const word = catalogue.getWord(wordId);
-  const [relative] = word ? listRelatives(catalogue, word) : [];
+  const [relative] = word ? listRelatives(catalogue, word, 1) : [];
   const questions: string[] = SUGGESTED_TOPICS.map((topic) => t(`tutor.suggestions.${topic}`, { word: wordId }));
   if (relative) questions.splice(1, 0, t('tutor.suggestions.compare', { word: wordId, other: relative.lemma }));
   return (

@@ -1,4 +1,4 @@
-import { compareByDifficulty, getLiteralSense, type Morpheme, type Word } from '@rootling/domain';
+import { getLiteralSense, type Morpheme, type Word } from '@rootling/domain';
 import { Card, Column, SectionLabel, Text } from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,7 @@ function FamilyPreview({
 
 export function RootIntroduction({ root, batchWordIds }: { root: Morpheme; batchWordIds: string[] }): ReactElement {
   const { t } = useTranslation();
-  const family = [...useContent().catalogue.listFamily(root.id)].sort(compareByDifficulty);
+  const family = useContent().catalogue.listFamily(root.id);
   return (
     <>
       <Text variant="title" role="heading">

@@ -1,4 +1,4 @@
-import { compareByDifficulty, getWordStatus, hasMetWord, listLookalikes, listTwins } from '@rootling/domain';
+import { getWordStatus, hasMetWord, listLookalikes, listTwins } from '@rootling/domain';
 import { Button, Column, ListContent, ProgressBar, Row, Screen, Text } from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,7 @@ import { StackHeader } from '../../components/common/Headers';
 import { NotFoundScreen } from '../../components/common/NotFoundScreen';
 import { MorphemeCard } from '../../components/morphemes/MorphemeCard';
 import { MorphemeLinks } from '../../components/morphemes/MorphemeLinks';
-import { StatusTag } from '../../components/words/StatusTags';
-import { WordRow } from '../../components/words/WordRow';
+import { StatusWordRow } from '../../components/words/StatusWordRow';
 import type { ScreenProps } from '../../constants/routes';
 import { useContent } from '../../hooks/useContent';
 import { useStudy } from '../../hooks/useStudy';
@@ -21,7 +20,7 @@ export function MorphemeScreen({ route, navigation }: ScreenProps<'Morpheme'>): 
   const morpheme = catalogue.getMorpheme(morphemeId);
   if (!morpheme) return <NotFoundScreen />;
 
-  const family = [...catalogue.listFamily(morphemeId)].sort(compareByDifficulty);
+  const family = catalogue.listFamily(morphemeId);
   const metWords = family.filter((word) => hasMetWord(data, word.id));
   const unmetWords = family.filter((word) => !hasMetWord(data, word.id));
   const quizWordIds = metWords.map((word) => word.id).filter((wordId) => !data.knownWords.has(wordId));
@@ -77,11 +76,7 @@ export function MorphemeScreen({ route, navigation }: ScreenProps<'Morpheme'>): 
         initialNumToRender={hasTree ? 1 : 6}
         ListHeaderComponent={listHeader}
         renderItem={({ item }) => (
-          <WordRow
-            wordId={item.id}
-            markedId={morphemeId}
-            trailing={<StatusTag status={getWordStatus(data, item.id)} />}
-          />
+          <StatusWordRow wordId={item.id} markedId={morphemeId} status={getWordStatus(data, item.id)} />
         )}
       />
     </Screen>

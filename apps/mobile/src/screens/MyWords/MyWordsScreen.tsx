@@ -142,7 +142,8 @@ export function MyWordsScreen(): ReactElement {
       <ListContent
         data={savedWords}
         extraData={isEditing}
-        keyExtractor={({ wordId }) => wordId}
+        // Keyed by position, so that sorting updates the rows instead of mounting new gesture handlers.
+        keyExtractor={(_savedWord, index) => String(index)}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyState}
         renderItem={({ item }) => <SavedWordRow savedWord={item} isEditing={isEditing} />}

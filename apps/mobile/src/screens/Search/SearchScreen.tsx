@@ -1,21 +1,19 @@
 import { getWordStatus } from '@rootling/domain';
 import { Column, EmptyState, ListContent, Screen } from '@rootling/ui';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components/common/Headers';
 import { SearchField } from '../../components/common/SearchField';
 import { LoadingState } from '../../components/common/States';
 import { MorphemeLinks } from '../../components/morphemes/MorphemeLinks';
-import { StatusTag } from '../../components/words/StatusTags';
-import { WordRow } from '../../components/words/WordRow';
+import { StatusWordRow } from '../../components/words/StatusWordRow';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useStudy } from '../../hooks/useStudy';
 
-export function SearchScreen(): ReactElement {
+const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const { data } = useStudy();
   const { searchIndex, isComplete } = useSearchIndex();
-  const [query, setQuery] = useState('');
   const { words, morphemes } = searchIndex.search(query);
 
   function renderEmptyState(): ReactElement | null {
@@ -26,6 +24,23 @@ export function SearchScreen(): ReactElement {
     return <EmptyState icon="help-circle-outline" title={t('search.noResults')} message={t('search.noResultsHelp')} />;
   }
 
+  return (
+    <ListContent
+      data={words}
+      ListHeaderComponent={
+        morphemes.length > 0 ? <MorphemeLinks title={t('search.parts')} morphemes={morphemes} /> : null
+      }
+      ListEmptyComponent={renderEmptyState()}
+      renderItem={({ item }) => <StatusWordRow wordId={item.id} status={getWordStatus(data, item.id)} />}
+    />
+  );
+});
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  // The typed letter is painted first, and the next keystroke can interrupt the rendering of the results.
+  const deferredQuery = useDeferredValue(query);
   const header = (
     <StackHeader>
       <Column isFlexible>
@@ -33,19 +48,9 @@ export function SearchScreen(): ReactElement {
       </Column>
     </StackHeader>
   );
-
   return (
     <Screen header={header}>
-      <ListContent
-        data={words}
-        ListHeaderComponent={
-          morphemes.length > 0 ? <MorphemeLinks title={t('search.parts')} morphemes={morphemes} /> : null
-        }
-        ListEmptyComponent={renderEmptyState()}
-        renderItem={({ item }) => (
-          <WordRow wordId={item.id} trailing={<StatusTag status={getWordStatus(data, item.id)} />} />
-        )}
-      />
+      <SearchResults query={deferredQuery} />
     </Screen>
   );
 }

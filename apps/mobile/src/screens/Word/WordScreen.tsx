@@ -1,5 +1,5 @@
 import { isCustomWordId } from '@rootling/domain';
-import { Button, Screen, ScrollContent } from '@rootling/ui';
+import { Button, Deferred, Screen, ScrollContent } from '@rootling/ui';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components/common/Headers';
@@ -26,13 +26,15 @@ export function WordScreen({ route }: ScreenProps<'Word'>): ReactElement {
     <Screen header={<StackHeader />} footer={<WordActions wordId={wordId} />}>
       <ScrollContent>
         <WordCard wordId={wordId} />
-        <Button
-          kind="text"
-          icon="create-outline"
-          label={t(data.savedWords.get(wordId)?.note ? 'note.edit' : 'note.add')}
-          onPress={() => setIsEditingNote(true)}
-        />
-        {data.cards.has(wordId) && <WordHistory wordId={wordId} />}
+        <Deferred>
+          <Button
+            kind="text"
+            icon="create-outline"
+            label={t(data.savedWords.get(wordId)?.note ? 'note.edit' : 'note.add')}
+            onPress={() => setIsEditingNote(true)}
+          />
+          {data.cards.has(wordId) && <WordHistory wordId={wordId} />}
+        </Deferred>
       </ScrollContent>
       {isEditingNote && <NoteSheet wordId={wordId} onClose={() => setIsEditingNote(false)} />}
     </Screen>

@@ -1,5 +1,4 @@
 import {
-  compareByDifficulty,
   formatMorpheme,
   getShortMeaning,
   listRelatives,
@@ -41,7 +40,7 @@ function describeWord(catalogue: Catalogue, word: Word, topics: readonly TutorTo
       .join(' + '),
     origin: `${road}. ${word.story}`,
     example: word.example,
-    relatives: formatLemmas(listRelatives(catalogue, word), language),
+    relatives: formatLemmas(listRelatives(catalogue, word, MAX_LISTED_WORDS), language),
   };
   return [
     `${word.lemma} (${terms.partsOfSpeech[word.pos]})`,
@@ -56,7 +55,7 @@ function describeMorpheme(catalogue: Catalogue, morpheme: Morpheme, language: La
     labels.meaning + localizeText(morpheme.meaning, language),
     `${labels.origin}${morpheme.source} (${terms.origins[morpheme.originLang]})`,
     ...(morpheme.note ? [localizeText(morpheme.note, language)] : []),
-    labels.relatives + formatLemmas([...catalogue.listFamily(morpheme.id)].sort(compareByDifficulty), language),
+    labels.relatives + formatLemmas(catalogue.listFamily(morpheme.id), language),
   ].join('\n');
 }
 
