@@ -1,5 +1,6 @@
 // Visits every screen. With ALL_SCREENS=1 it does so in every combination of language, theme and width.
 import { followEachOther, SocketClient } from '@rootling/dev-server';
+import { LANGUAGES } from '@rootling/domain';
 import { createI18n, loadLocale } from '../apps/mobile/src/locales';
 import { saveNote, saveWords } from '../apps/mobile/src/services/study/savedWords';
 import { createLongHistory } from '../apps/mobile/test/support/createLongHistory';
@@ -26,7 +27,7 @@ const SAMPLE_VARIANTS = [
   ['en', 'light', VIEWPORTS[0]],
   ['de', 'dark', VIEWPORTS[1]],
 ];
-const ALL_VARIANTS = ['en', 'de', 'ru', 'ja'].flatMap((language) =>
+const ALL_VARIANTS = LANGUAGES.flatMap((language) =>
   ['light', 'dark'].flatMap((theme) => VIEWPORTS.map((viewport) => [language, theme, viewport])),
 );
 const STUDIED_WORD_IDS = [

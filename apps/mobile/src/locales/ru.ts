@@ -20,7 +20,7 @@ export default {
     needsConnection: 'Нужен интернет',
     needsConnectionHelp: 'Подключитесь к интернету и попробуйте снова. Уроки, повторение и тесты работают и без сети.',
   },
-  tabs: { myWords: 'Мои слова', tutor: 'Учитель', home: 'Главная', battle: 'Дуэль', rankings: 'Рейтинг' },
+  tabs: { myWords: 'Слова', tutor: 'Учитель', home: 'Главная', battle: 'Дуэль', rankings: 'Рейтинг' },
   onboarding: {
     language: {
       title: 'Добро пожаловать в Rootling',

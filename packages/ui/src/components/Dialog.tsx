@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
-import { createThemedStyles } from '../ThemeContext';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../tokens';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -17,35 +17,24 @@ interface DialogProps {
 
 /** A question with two answers, open for as long as it is rendered. */
 export function Dialog({ title, message, confirmButton, cancelLabel, onCancel, children }: DialogProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Card kind="study" style={styles.dialog}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <Text color="neutral">{message}</Text>
-            {children}
-            <Button {...confirmButton} />
-            <Button kind="text" label={cancelLabel} onPress={onCancel} />
-          </Card>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay label={title} onDismiss={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Card kind="study" style={styles.dialog}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="neutral">{message}</Text>
+          {children}
+          <Button {...confirmButton} />
+          <Button kind="text" label={cancelLabel} onPress={onCancel} />
+        </Card>
+      </ScrollView>
+    </Overlay>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: spacing.xl },
   dialog: { width: '100%', maxWidth: 400 },
-}));
+});

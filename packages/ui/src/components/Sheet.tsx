@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../ThemeContext';
 import { radii, sizes, spacing } from '../tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -19,37 +20,28 @@ export function Sheet({ title, closeLabel, onClose, children }: SheetProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={styles.sheet}>
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" kind="plain" label={closeLabel} onPress={onClose} />
-          </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Overlay label={title} onDismiss={onClose} style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <View style={styles.sheet}>
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <IconButton icon="close" kind="plain" label={closeLabel} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.backdrop },
+  backdrop: { justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

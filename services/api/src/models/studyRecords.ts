@@ -20,9 +20,10 @@ export async function readMergeState(
       sync_revision AS revision,
       (
         SELECT coalesce(json_agg(${storedRecordJson}), '[]')
-        FROM unnest(${changes.map(({ kind }) => kind)}::text[], ${changes.map(({ key }) => key)}::text[]) AS changes (kind, key)
-        JOIN study_records USING (kind, key)
-        WHERE uid = users.uid
+        FROM unnest(${changes.map(({ kind }) => kind)}::text[], ${changes.map(({ key }) => key)}::text[])
+          AS changes (changed_kind, changed_key),
+        -- LIMIT keeps this one index look-up for each change, instead of a scan of all the user's records.
+        LATERAL (SELECT * FROM study_records WHERE uid = users.uid AND kind = changed_kind AND key = changed_key LIMIT 1) AS stored
       ) AS "storedRecords",
       ARRAY(
         SELECT change_id FROM restamped_changes

@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import express, { Router } from 'express';
 
-/** Serves the web build. A browser's request for any other page gets the app, which routes it. */
+/** The paths that the app routes itself; see its navigation/linking.ts. */
+const APP_PATHS = ['/my-words', '/word/:id', '/part/:id', '/sign-in'];
+
 export function createWebAppRouter(webDirectory: string): Router {
   const router = Router();
   // File names in these directories contain a content hash.
@@ -9,9 +11,6 @@ export function createWebAppRouter(webDirectory: string): Router {
     router.use(`/${directory}`, express.static(join(webDirectory, directory), { immutable: true, maxAge: '1y' }));
   }
   router.use(express.static(webDirectory));
-  router.get('/{*path}', (request, response, next) => {
-    if (request.accepts(['json', 'html']) === 'html') response.sendFile('index.html', { root: webDirectory });
-    else next();
-  });
+  router.get(APP_PATHS, (_request, response) => response.sendFile('index.html', { root: webDirectory }));
   return router;
 }

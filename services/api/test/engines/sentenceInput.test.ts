@@ -75,3 +75,7 @@ describe('language', () => {
     },
   );
 });
+
+it('does not report a space inside a contraction', async () => {
+  expect(await findProblems("I do n't think that it 's late.")).toEqual([]);
+});

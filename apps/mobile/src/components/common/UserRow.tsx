@@ -1,4 +1,4 @@
-import { Card, Column, Row, spacing, Text, type Tone } from '@rootling/ui';
+import { Card, Column, Row, spacing, Text, useIsNarrow, type Tone } from '@rootling/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from './Avatar';
@@ -12,11 +12,12 @@ interface UserRowProps {
 }
 
 export function UserRow({ handle, detail, tone, leading, trailing }: UserRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card tone={tone} role="group" aria-label={handle} style={styles.card}>
       <Row>
         {leading}
-        <Avatar handle={handle} />
+        {!isNarrow && <Avatar handle={handle} />}
         <Column gap="none" isFlexible>
           <Text face="bold" numberOfLines={1}>
             {handle}

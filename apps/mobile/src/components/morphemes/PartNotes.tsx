@@ -1,9 +1,20 @@
 import { findFamiliarWord, formatMorpheme, listSpellingChanges, removeDuplicates, type Word } from '@rootling/domain';
-import { Column, Icon, Row, Text } from '@rootling/ui';
+import { Column, Icon, Row, Text, type IconName, type Tone } from '@rootling/ui';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContent } from '../../hooks/useContent';
 import { useStudy } from '../../hooks/useStudy';
+
+function PartNote({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
+  return (
+    <Row>
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="small" color="neutral">
+        {text}
+      </Text>
+    </Row>
+  );
+}
 
 /** Explains each changed spelling, and points out the parts that the learner has met in other words. */
 export function PartNotes({ word }: { word: Word }): ReactElement | null {
@@ -23,20 +34,10 @@ export function PartNotes({ word }: { word: Word }): ReactElement | null {
   return (
     <Column gap="xs">
       {removeDuplicates(spellingNotes).map((note) => (
-        <Row key={note}>
-          <Icon name="swap-horizontal" size={16} color="neutral" />
-          <Text variant="small" color="neutral">
-            {note}
-          </Text>
-        </Row>
+        <PartNote key={note} icon="swap-horizontal" tone="neutral" text={note} />
       ))}
       {removeDuplicates(familiarNotes).map((note) => (
-        <Row key={note}>
-          <Icon name="checkmark-circle" size={16} color="success" />
-          <Text variant="small" color="neutral">
-            {note}
-          </Text>
-        </Row>
+        <PartNote key={note} icon="checkmark-circle" tone="success" text={note} />
       ))}
     </Column>
   );

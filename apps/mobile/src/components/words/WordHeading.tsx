@@ -8,7 +8,17 @@ import { useListen } from '../../hooks/useListen';
 
 /** Page gutters, card padding and the speaker button. */
 const RESERVED_WIDTH = 132;
-const LETTER_WIDTH_EM = 0.62;
+
+/** An upper estimate of the width of `text` in bold Noto Sans, in multiples of the font size. */
+function estimateTextWidth(text: string): number {
+  const countMatches = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return (
+    0.66 * text.length +
+    0.33 * countMatches(/[mwA-Z]/g) -
+    0.35 * countMatches(/[ijl]/g) -
+    0.14 * countMatches(/[cfrst]/g)
+  );
+}
 
 export function WordHeading({ wordId }: { wordId: string }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +28,7 @@ export function WordHeading({ wordId }: { wordId: string }): ReactElement {
   const headword = word?.lemma ?? getHeadword(wordId);
 
   // A headword must not break across lines, and `adjustsFontSizeToFit` does nothing on the web.
-  const fittingSize = (Math.min(width, sizes.contentWidth) - RESERVED_WIDTH) / (headword.length * LETTER_WIDTH_EM);
+  const fittingSize = (Math.min(width, sizes.contentWidth) - RESERVED_WIDTH) / estimateTextWidth(headword);
   const fontSize = Math.max(typeScale.body.fontSize, Math.min(typeScale.display.fontSize, fittingSize));
 
   return (

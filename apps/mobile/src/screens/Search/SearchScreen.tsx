@@ -17,10 +17,10 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
   const { words, morphemes } = searchIndex.search(query);
 
   function renderEmptyState(): ReactElement | null {
-    if (morphemes.length > 0) return null;
     if (!query.trim())
       return <EmptyState icon="search-outline" title={t('search.emptyTitle')} message={t('search.emptyMessage')} />;
     if (!isComplete) return <LoadingState />;
+    if (morphemes.length > 0) return null;
     return <EmptyState icon="help-circle-outline" title={t('search.noResults')} message={t('search.noResultsHelp')} />;
   }
 

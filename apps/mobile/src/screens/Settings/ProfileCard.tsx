@@ -1,4 +1,4 @@
-import { Button, Card, Column, IconButton, Row, Tag, Text } from '@rootling/ui';
+import { Button, Card, Column, IconButton, Row, Tag, Text, useIsNarrow } from '@rootling/ui';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
@@ -10,6 +10,7 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const session = useSession();
+  const isNarrow = useIsNarrow();
   const [isEditing, setIsEditing] = useState(false);
 
   if (!session || session.isExpired) {
@@ -32,7 +33,7 @@ export function ProfileCard(): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <Avatar handle={handle} size={56} />
+        {!isNarrow && <Avatar handle={handle} size={56} />}
         <Column gap="none" isFlexible>
           <Text variant="heading" role="heading">
             {handle}

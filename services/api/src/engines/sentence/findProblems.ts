@@ -13,6 +13,12 @@ function isVisibleChange(text: string, { start, end, replacement }: FoundProblem
   return markedText.trim() !== '' && replacement !== markedText;
 }
 
+/** A stray space inside a contraction ("do n't") is spacing, which is not reported, and not two misspelled words. */
+function overlapsSplitContraction(text: string, { start, end }: FoundProblem): boolean {
+  const contractions = [...text.matchAll(/\w+ (n['’]t|['’](s|m|d|re|ve|ll))\b/g)];
+  return contractions.some((match) => start < match.index + match[0].length && match.index < end);
+}
+
 /** Of two overlapping problems, keeps the one that comes first in `candidates`. */
 function removeOverlaps(candidates: FoundProblem[]): FoundProblem[] {
   const problems: FoundProblem[] = [];
@@ -34,6 +40,6 @@ export default async function findProblems(text: string): Promise<FoundProblem[]
 
   // The learner rules come first because their explanations are more specific.
   const candidates = [...findLearnerProblems(text), ...harperProblems];
-  const changes = candidates.filter((problem) => isVisibleChange(text, problem));
+  const changes = candidates.filter((problem) => isVisibleChange(text, problem) && !overlapsSplitContraction(text, problem));
   return removeOverlaps(changes).sort((first, second) => first.start - second.start);
 }
