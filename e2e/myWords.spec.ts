@@ -99,7 +99,6 @@ test('offline, an unknown word needs connection but can be saved', async ({ page
 });
 
 test('a pasted list adds its words and names those not found', async ({ page }) => {
-  await getButton(page, 'List options').click();
   await getButton(page, 'Paste a list').click();
   await page.getByRole('textbox', { name: 'Words', exact: true }).fill('Colour; INSPECT\n\nrespect,\thygge');
 

@@ -1,7 +1,8 @@
-import { sumDayTotals } from '@rootling/domain';
+import { listActiveCards, sumDayTotals } from '@rootling/domain';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { Account } from '../src/services/account/Account';
 import { learnWord, reviewWord, setWordKnown } from '../src/services/study/cards';
+import { saveQuizAnswer } from '../src/services/study/quizAnswers';
 import { deleteSavedWord, saveNote, saveWords } from '../src/services/study/savedWords';
 import { createLongHistory } from './support/createLongHistory';
 import { InMemoryApi } from './support/InMemoryApi';
@@ -28,7 +29,7 @@ async function openSignedInApp() {
 }
 
 async function syncInOrder(...apps) {
-  for (const { account } of apps) await account.refresh();
+  for (const { account } of apps) await account.refreshAccount();
 }
 
 const sumTotals = ({ data }) => sumDayTotals(data.log.values(), data.archivedTotals.values());
@@ -133,6 +134,7 @@ test('a 401 keeps the queue until the learner signs in again', async () => {
 test("one account's unsent changes never reach the next account on the device", async () => {
   const phone = await openSignedInApp();
   learnWord(phone.getStore(), 'inspect');
+  api.accountsByToken.clear();
 
   await phone.signIn('another_learner');
 
@@ -188,4 +190,54 @@ test('signing out leaves an empty guest and nothing of the account', async () =>
 
   expect(phone.getStore().data.cards.size).toBe(0);
   expect([...phone.device.storage.values].join()).not.toMatch(new RegExp(`${uid}|inspect`));
+});
+
+test('signing in over a synced account removes that account from the device', async () => {
+  const phone = await openSignedInApp();
+  learnWord(phone.getStore(), 'inspect');
+
+  await phone.signIn('another_learner');
+
+  expect([...phone.device.storage.values].join()).not.toContain('inspect');
+  expect((await openSignedInApp()).getStore().data.cards.has('inspect')).toBe(true);
+});
+
+test('a quiz applied at a much later launch does not replace a newer grade from another device', async () => {
+  const [phone, tablet] = [await openSignedInApp(), await openSignedInApp()];
+  putCards(phone.getStore(), [{ wordId: 'inspect' }]);
+  saveQuizAnswer(phone.getStore(), { kind: 'vocab', isPractice: false }, 'inspect', false);
+  await syncInOrder(phone, tablet);
+  tablet.device.advanceDays(1);
+  reviewWord(tablet.getStore(), 'inspect', 'good');
+  phone.device.advanceDays(30);
+
+  const restartedPhone = await openApp(phone.device);
+  await syncInOrder(tablet, restartedPhone);
+
+  expect(restartedPhone.getStore().data.cards.get('inspect').intervalDays).toBe(10);
+});
+
+test('a word deleted and saved again between syncs does not get its old note back', async () => {
+  const phone = await openSignedInApp();
+  saveNote(phone.getStore(), 'inspect', 'old note');
+  await syncInOrder(phone);
+
+  deleteSavedWord(phone.getStore(), 'inspect');
+  saveWords(phone.getStore(), ['inspect']);
+  await syncInOrder(phone);
+
+  expect(phone.getStore().data.savedWords.get('inspect').note).toBe('');
+});
+
+test('a deleted custom word does not return because another device graded it', async () => {
+  const [phone, tablet] = [await openSignedInApp(), await openSignedInApp()];
+  saveWords(phone.getStore(), ['custom:hygge']);
+  await syncInOrder(phone, tablet);
+  deleteSavedWord(phone.getStore(), 'custom:hygge');
+  tablet.device.advanceDays(1);
+  reviewWord(tablet.getStore(), 'custom:hygge', 'good');
+
+  await syncInOrder(phone, tablet);
+
+  expect(listActiveCards(tablet.getStore().data)).toEqual([]);
 });

@@ -51,3 +51,14 @@ test('a client replaced by another device does not reconnect by itself', () => {
 
   expect([socket.openCount, client.state.get().connection]).toEqual([1, 'replaced']);
 });
+
+test('a match left while disconnected is left again on reconnecting', () => {
+  socket.emitMessages(...FIRST_ROUND_SCRIPT);
+  socket.emitClose();
+  client.leaveMatch();
+  vi.advanceTimersByTime(1000);
+
+  socket.emitMessages({ type: 'ready', battleId: BATTLE_ID });
+
+  expect(socket.sentMessages).toEqual([{ type: 'leave' }]);
+});

@@ -67,12 +67,14 @@ beforeAll(async () => {
   function takeQuiz() {
     for (const wordId of selectQuizWords(store.data, store.getNow(), random))
       saveQuizAnswer(store, { kind: 'vocab', isPractice: false }, wordId, random() < 0.9);
-    for (const { wordId, before, after } of finishOpenQuiz(store)) {
-      if (after !== before) lastChangeDays.set(wordId, store.getNow().studyDay);
+    const cardsBefore = new Map(store.data.cards);
+    finishOpenQuiz(store);
+    for (const [wordId, card] of store.data.cards) {
+      if (card !== cardsBefore.get(wordId)) lastChangeDays.set(wordId, store.getNow().studyDay);
     }
   }
 
-  // Sittings fall at any hour, often several in a day, with an occasional break of up to ten days.
+  // Study sessions fall at any hour, often several in a day, with an occasional break of up to ten days.
   for (
     device.time = YEAR_START;
     device.time < YEAR_START + 365 * DAY_MS;

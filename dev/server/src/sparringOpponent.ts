@@ -7,14 +7,14 @@ import type { TestLearner } from './testLearners';
 /** Long enough for two people at two windows to find each other first. */
 const QUEUE_JOIN_DELAY_MS = 4000;
 
-/** Plays as `learner` through the public socket: it accepts challenges, joins a lone player in the queue, and guesses. */
+/** Plays as `learner` through the public socket: it accepts challenges, joins a waiting player in the queue, and guesses. */
 export function startSparringOpponent({ port, context }: DevServer, learner: TestLearner): void {
   const socket = new WebSocket(`ws://localhost:${port}/battle`, {
     headers: { Authorization: `Bearer ${learner.sessionToken}` },
   });
   const sendMessage = (message: ClientMessage): void => socket.send(JSON.stringify(message));
 
-  async function joinLonePlayer(): Promise<void> {
+  async function joinWaitingPlayer(): Promise<void> {
     const waitingPlayer = await context.database
       .selectFrom('battle_presence')
       .select('uid')
@@ -25,7 +25,7 @@ export function startSparringOpponent({ port, context }: DevServer, learner: Tes
   }
 
   const logError = (error: unknown): void => context.logger.warn({ err: error }, 'sparring opponent failed');
-  const queueTimer = setInterval(() => void joinLonePlayer().catch(logError), 1000);
+  const queueTimer = setInterval(() => void joinWaitingPlayer().catch(logError), 1000);
   socket.on('error', logError);
   socket.on('close', () => clearInterval(queueTimer));
   socket.on('message', (data: Buffer) => {

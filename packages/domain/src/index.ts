@@ -33,6 +33,7 @@ export * from './study/scheduler';
 export * from './study/settings';
 export * from './study/studyData';
 export * from './study/studyDay';
+export * from './study/wordIds';
 export * from './sync/mergeChanges';
 export * from './sync/records';
 export * from './text';

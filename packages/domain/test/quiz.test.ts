@@ -8,6 +8,7 @@ import {
   generateQuiz,
   isResponseCorrect,
   QUESTION_TYPES,
+  selectPracticeWords,
   selectQuizWords,
 } from '../src';
 import { createDueCard, createStudyData, loadFullCatalogue, NOW, PROPERTY_OPTIONS } from './support/fixtures';
@@ -84,4 +85,12 @@ test("a custom word's clue is its note, without the word itself", () => {
 
 test('a spelling question is replaced by another type about the same word', () => {
   expect(createSilentQuestion('inspect', ['predict'], context)).toMatchObject({ type: 'build', wordId: 'inspect' });
+});
+
+test('repeated practice reaches every word of a long list', () => {
+  const wordIds = catalogue.words.slice(0, 25).map((word) => word.id);
+
+  const askedWordIds = wordIds.flatMap(() => selectPracticeWords(createStudyData(), NOW, context.random, wordIds));
+
+  expect(new Set(askedWordIds)).toEqual(new Set(wordIds));
 });

@@ -48,6 +48,12 @@ describe('reading', () => {
 
     expect([response.headers.get('content-type'), await response.text()]).toEqual(['audio/wav', 'spoken inspect']);
   });
+
+  test('/speech honours a byte range', async () => {
+    const response = await fetch(`${server.api.url}/speech?text=inspect`, { headers: { Range: 'bytes=0-1' } });
+
+    expect([response.status, await response.text()]).toEqual([206, 'sp']);
+  });
 });
 
 describe('loading', () => {

@@ -145,3 +145,18 @@ test('PostgreSQL ending every connection in mid-sync, as a restart does, loses n
 
   expect(downloadedCards).toEqual(uploadedCards);
 });
+
+test('a device sends back what the server lost in a restore from a backup', async () => {
+  const { sessionToken, uid } = await server.createLearner();
+  const [phone, tablet] = [await createClient(sessionToken), await createClient(sessionToken)];
+  learnWord(phone.store, 'inspect');
+  await phone.startSync();
+  await server.runQuery('DELETE FROM study_records WHERE uid = $1', [uid]);
+  await server.runQuery('UPDATE users SET sync_revision = 0 WHERE uid = $1', [uid]);
+
+  await phone.startSync();
+  await tablet.startSync();
+
+  expect(tablet.store.data).toEqual(phone.store.data);
+  expect(tablet.store.data.log.size).toBe(1);
+});

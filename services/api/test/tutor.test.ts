@@ -36,7 +36,7 @@ describe('from the catalogue', () => {
     'What does floccinaucity mean?',
     '???',
   ])('"%s" is said to be beyond it', async (question) => {
-    expect((await askTutor({ question })).source).toBe('beyond');
+    expect((await askTutor({ question })).source).toBe('unsupported');
   });
 });
 

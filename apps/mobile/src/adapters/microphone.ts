@@ -18,8 +18,11 @@ function useRecorder(): Recorder {
     },
 
     async stopRecording() {
-      await recorder.stop();
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+      try {
+        await recorder.stop();
+      } finally {
+        await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+      }
       if (!recorder.uri) throw new Error('The recorder produced no file');
       return { uri: recorder.uri, mimeType: 'audio/mp4' };
     },

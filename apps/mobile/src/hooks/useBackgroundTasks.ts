@@ -50,10 +50,10 @@ function useServerRefresh(): void {
   const hasContent = useObservable(library.content) !== undefined;
 
   useEffect(() => subscribeToConnection((value) => isOnline.set(value)), [subscribeToConnection, isOnline]);
-  useForegroundEffect(() => void Promise.all([account.refresh(), library.refresh()]));
+  useForegroundEffect(() => void Promise.all([account.refreshAccount(), library.refreshContent()]));
   // Waiting for the content keeps the network code from delaying Learn at launch.
   useEffect(() => {
-    if (hasConnection && hasContent) void Promise.all([account.refresh(), library.refresh()]);
+    if (hasConnection && hasContent) void Promise.all([account.refreshAccount(), library.refreshContent()]);
   }, [account, library, hasConnection, hasContent]);
 }
 

@@ -453,7 +453,7 @@ export default {
     sources: {
       catalogue: 'Aus dem Rootling-Wörterbuch',
       model: 'Von einer KI verfasst, die Fehler machen kann',
-      beyond: 'Steht nicht im Wörterbuch',
+      unsupported: 'Steht nicht im Wörterbuch',
     },
     suggestions: {
       origin: 'Woher kommt „{{word}}“?',

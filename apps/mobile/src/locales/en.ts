@@ -446,7 +446,7 @@ export default {
     sources: {
       catalogue: 'From the Rootling dictionary',
       model: 'Written by an AI model, which can make mistakes',
-      beyond: 'Beyond the dictionary',
+      unsupported: 'Beyond the dictionary',
     },
     suggestions: {
       origin: 'Where does “{{word}}” come from?',

@@ -466,7 +466,7 @@ export default {
     sources: {
       catalogue: 'Del diccionario de Rootling',
       model: 'Escrito por una IA, que puede equivocarse',
-      beyond: 'Fuera del diccionario',
+      unsupported: 'Fuera del diccionario',
     },
     suggestions: {
       origin: '¿De dónde viene «{{word}}»?',

@@ -470,7 +470,7 @@ export default {
     sources: {
       catalogue: 'Extrait du dictionnaire Rootling',
       model: 'Rédigé par une IA, qui peut se tromper',
-      beyond: 'Hors dictionnaire',
+      unsupported: 'Hors dictionnaire',
     },
     suggestions: {
       origin: 'D’où vient « {{word}} » ?',

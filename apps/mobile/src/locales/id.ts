@@ -442,7 +442,7 @@ export default {
     sources: {
       catalogue: 'Dari kamus Rootling',
       model: 'Ditulis oleh AI dan bisa saja keliru',
-      beyond: 'Di luar cakupan kamus',
+      unsupported: 'Di luar cakupan kamus',
     },
     suggestions: {
       origin: 'Dari mana asal kata “{{word}}”?',

@@ -465,7 +465,7 @@ export default {
     sources: {
       catalogue: 'Dal dizionario di Rootling',
       model: 'Scritto da un’IA, che può sbagliare',
-      beyond: 'Oltre il dizionario',
+      unsupported: 'Oltre il dizionario',
     },
     suggestions: {
       origin: 'Da dove viene “{{word}}”?',

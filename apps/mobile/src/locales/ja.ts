@@ -436,7 +436,7 @@ export default {
     sources: {
       catalogue: 'Rootlingの辞書より',
       model: 'AIによる回答のため、誤りを含むことがあります',
-      beyond: '辞書の範囲外',
+      unsupported: '辞書の範囲外',
     },
     suggestions: {
       origin: '「{{word}}」の語源は？',

@@ -435,7 +435,7 @@ export default {
     sources: {
       catalogue: '출처: Rootling 사전',
       model: 'AI가 쓴 답변이라 틀릴 수 있어요',
-      beyond: '사전에 없는 내용',
+      unsupported: '사전에 없는 내용',
     },
     suggestions: {
       origin: '‘{{word}}’의 어원이 뭐예요?',

@@ -466,7 +466,7 @@ export default {
     sources: {
       catalogue: 'Do dicionário do Rootling',
       model: 'Escrito por uma IA, que pode errar',
-      beyond: 'Fora do dicionário',
+      unsupported: 'Fora do dicionário',
     },
     suggestions: {
       origin: 'De onde vem “{{word}}”?',

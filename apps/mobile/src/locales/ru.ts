@@ -475,7 +475,7 @@ export default {
     sources: {
       catalogue: 'Из словаря Rootling',
       model: 'Ответ написан ИИ и может содержать ошибки',
-      beyond: 'За рамками словаря',
+      unsupported: 'За рамками словаря',
     },
     suggestions: {
       origin: 'Откуда пришло слово «{{word}}»?',

@@ -437,7 +437,7 @@ export default {
     sources: {
       catalogue: 'Theo từ điển Rootling',
       model: 'Do AI viết nên có thể có sai sót',
-      beyond: 'Ngoài phạm vi từ điển',
+      unsupported: 'Ngoài phạm vi từ điển',
     },
     suggestions: {
       origin: '“{{word}}” có nguồn gốc từ đâu?',

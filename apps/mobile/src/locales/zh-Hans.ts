@@ -431,7 +431,7 @@ export default {
     sources: {
       catalogue: '来自 Rootling 词典',
       model: '由 AI 生成，可能有误',
-      beyond: '超出词典范围',
+      unsupported: '超出词典范围',
     },
     suggestions: {
       origin: '“{{word}}”的词源是什么？',

@@ -431,7 +431,7 @@ export default {
     sources: {
       catalogue: '出自 Rootling 字典',
       model: '由 AI 產生，內容可能有誤',
-      beyond: '超出字典範圍',
+      unsupported: '超出字典範圍',
     },
     suggestions: {
       origin: '「{{word}}」的字源是什麼？',

@@ -64,7 +64,7 @@ export class ContentLibrary {
   }
 
   /** Fetches editors' changes. A failure is not shown, because the next launch or reconnection tries again. */
-  async refresh(): Promise<void> {
+  async refreshContent(): Promise<void> {
     const hasUpdates = await this.downloadUpdates().catch(() => false);
     if (hasUpdates || this.hasLoadFailed.get()) await this.loadContent();
   }

@@ -21,7 +21,10 @@ import {
 const CORRECT_ANSWER_POINTS = 10;
 
 export type PlayerAction =
-  { type: 'answer'; round: number; choice: number } | { type: 'leave' | 'disconnect' | 'reconnect' };
+  | { type: 'answer'; round: number; choice: number }
+  /** `silentForMs` is how long the connection had been dead when that was noticed. */
+  | { type: 'disconnect'; silentForMs?: number }
+  | { type: 'leave' | 'reconnect' };
 export type MatchEvent = { type: 'tick' } | (PlayerAction & { playerIndex: PlayerIndex });
 
 export interface MatchTransition {
@@ -132,7 +135,7 @@ export function applyMatchEvent(current: Match, event: MatchEvent, now: number):
       forfeitMatch(match, playerIndex);
       break;
     case 'disconnect':
-      player.disconnectedAt ??= now;
+      player.disconnectedAt ??= now - (event.silentForMs ?? 0);
       messages.push({ playerIndex: opponentIndex, message: { type: 'opponentDisconnected' } });
       break;
     case 'reconnect':

@@ -9,7 +9,7 @@ const emailSchema = z.string().max(320).overwrite(normalizeText).pipe(z.email())
 const handleQuerySchema = createTextSchema(100).overwrite(normalizeHandle);
 const handleSchema = handleQuerySchema.regex(HANDLE_PATTERN, 'must be 3 to 20 characters from a-z, 0-9 and underscore');
 
-export const publicProfileSchema = z.object({
+const publicProfileSchema = z.object({
   uid: z.uuid(),
   handle: z.string(),
   rating: z.int(),
@@ -17,7 +17,7 @@ export const publicProfileSchema = z.object({
 });
 export const aiUsageSchema = z.object({ day: z.iso.date(), count: z.int(), limit: z.int() });
 
-export const profileSchema: z.ZodType<Profile> = z
+const profileSchema: z.ZodType<Profile> = z
   .object({
     ...publicProfileSchema.shape,
     ...studySettingsSchema.shape,

@@ -50,7 +50,7 @@ export const practiceEndpoints = {
     }),
     output: z.object({
       answer: z.string(),
-      source: z.enum(['catalogue', 'model', 'beyond']),
+      source: z.enum(['catalogue', 'model', 'unsupported']),
       wordIds: z.array(z.string()),
       aiUsage: aiUsageSchema,
     }),

@@ -66,7 +66,7 @@ const versionSchema = z.object({
   provisional: z.boolean(),
 });
 
-export const syncRecordSchema: z.ZodType<SyncRecord> = z
+const syncRecordSchema: z.ZodType<SyncRecord> = z
   .discriminatedUnion('kind', [
     versionSchema.extend({ kind: z.literal('settings'), key: z.literal(SETTINGS_KEY), value: studySettingsSchema }),
     versionSchema.extend({ kind: z.literal('card'), value: cardSchema.nullable() }),

@@ -3,7 +3,7 @@ import { isOwnRoot } from '../catalogue/morphemes';
 import type { Morpheme, Word } from '../catalogue/types';
 import { localizeText } from '../languages';
 import { iterateShuffled, shuffleItems, type Random } from '../random';
-import { getHeadword } from '../study/savedWords';
+import { getHeadword } from '../study/wordIds';
 import { tokenizeLatinWords } from '../text';
 import { getClue, maskWordForms, removeRevealingGlosses } from './clues';
 import { areMorphemesConfusable, areWordsConfusable, DISTRACTOR_COUNT, selectDistractors } from './distractors';

@@ -4,7 +4,7 @@ import { listCardsInScope, sortByUrgency } from '../study/reviewQueue';
 import { isDue, type Card, type Grade } from '../study/scheduler';
 import type { StudyData } from '../study/studyData';
 import type { StudyMoment } from '../study/studyDay';
-import { iterateShuffled, type Random } from '../random';
+import { iterateShuffled, shuffleItems, type Random } from '../random';
 import { normalizeText } from '../text';
 import { QUIZ_LENGTH } from './generateQuiz';
 import type { Question, QuestionResponse } from './types';
@@ -35,6 +35,18 @@ export function selectQuizWords(
     selected.push(extra);
   }
   return selected.map((card) => card.wordId);
+}
+
+/** Practice changes no card, so choosing by urgency would ask the same words every time. */
+export function selectPracticeWords(
+  data: StudyData,
+  now: StudyMoment,
+  random: Random,
+  wordIds?: readonly string[],
+): string[] {
+  return shuffleItems(listCardsInScope(data, now, wordIds), random)
+    .slice(0, QUIZ_LENGTH)
+    .map((card) => card.wordId);
 }
 
 /** Phone keyboards add a full stop after two spaces, which is not a spelling mistake. */

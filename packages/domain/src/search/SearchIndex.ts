@@ -8,7 +8,7 @@ import { localizeText, type Language } from '../languages';
 import { normalizeText, removeDiacritics } from '../text';
 import { findWordsByForm, findWordsByTransposition } from './findWords';
 
-export const MAX_QUERY_LENGTH = 60;
+const MAX_QUERY_LENGTH = 60;
 const MAX_WORD_RESULTS = 30;
 const MAX_MORPHEME_RESULTS = 4;
 const MAX_SUGGESTIONS = 5;

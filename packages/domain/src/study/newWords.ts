@@ -7,7 +7,7 @@ import { getStartBand, type Goal, type StudySettings } from './settings';
 import { hasMetWord, type StudyData } from './studyData';
 
 const MAX_LEARN_BATCH_SIZE = 10;
-/** More words of one root in a sitting blur into each other. */
+/** More words of one root in one batch blur into each other. */
 const MAX_WORDS_PER_ROOT = 4;
 
 export function countLearnedWords(dayLog: readonly LogEntry[]): number {
@@ -86,12 +86,12 @@ export function findFamiliarWord(
   morphemeId: string,
   exceptWordId: string,
 ): Word | undefined {
-  const getStrength = (word: Word): number =>
+  const getFamiliarityScore = (word: Word): number =>
     data.knownWords.has(word.id) ? Number.MAX_SAFE_INTEGER : (data.cards.get(word.id)?.intervalDays ?? 0);
   return catalogue
     .listFamily(morphemeId)
     .filter((word) => word.id !== exceptWordId && hasMetWord(data, word.id))
-    .sort((first, second) => getStrength(second) - getStrength(first))[0];
+    .sort((first, second) => getFamiliarityScore(second) - getFamiliarityScore(first))[0];
 }
 
 export type LearnIntroduction = { type: 'root'; root: Morpheme } | { type: 'workItOut' } | { type: 'none' };

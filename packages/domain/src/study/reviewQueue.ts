@@ -2,7 +2,7 @@ import { createCard, isDue, type Card, type Grade } from './scheduler';
 import { listActiveCards, type StudyData } from './studyData';
 import type { StudyMoment } from './studyDay';
 
-export const REVIEW_BATCH_SIZE = 20;
+const REVIEW_BATCH_SIZE = 20;
 
 /** The active cards of `wordIds`, or of every word. A listed word with no card is taken as a new card due today. */
 export function listCardsInScope(data: StudyData, now: StudyMoment, wordIds?: readonly string[]): Card[] {

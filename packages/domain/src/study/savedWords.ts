@@ -1,6 +1,7 @@
 import { removeDuplicates } from '../collections';
 import { normalizeText } from '../text';
 import { getWordStatus, type StudyData } from './studyData';
+import { getHeadword } from './wordIds';
 
 export const MAX_CUSTOM_WORD_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
@@ -16,22 +17,6 @@ export interface SavedWord {
   custom: boolean;
   note: string;
   addedAt: number;
-}
-
-const CUSTOM_ID_PREFIX = 'custom:';
-
-/** The id derives from the text, so the same word typed twice or on two devices is one row. */
-export function createCustomWordId(text: string): string {
-  return CUSTOM_ID_PREFIX + normalizeText(text);
-}
-
-export function isCustomWordId(wordId: string): boolean {
-  return wordId.startsWith(CUSTOM_ID_PREFIX);
-}
-
-/** The headword in lower case, which every word id contains. */
-export function getHeadword(wordId: string): string {
-  return isCustomWordId(wordId) ? wordId.slice(CUSTOM_ID_PREFIX.length) : wordId;
 }
 
 /** Splits typed or pasted text into distinct normalised entries, without list numbers, bullets or quotation marks. */

@@ -20,7 +20,7 @@ export interface Card {
 
 export const MAX_INTERVAL_DAYS = 36_500;
 const MASTERED_INTERVAL_DAYS = 30;
-const LAPSES_NEEDING_HELP = 8;
+const LAPSE_THRESHOLD = 8;
 
 // Factors are in hundredths, because in floating point 25 * 2.2 rounds up to 56.
 const INITIAL_EASE = 250;
@@ -69,5 +69,5 @@ export function isDue(card: Card, studyDay: number): boolean {
 
 /** True for the one grade that brings a card to its 8th lapse. */
 export function hasReachedLapseLimit(before: Card | undefined, after: Card): boolean {
-  return after.lapses === LAPSES_NEEDING_HELP && before?.lapses !== LAPSES_NEEDING_HELP;
+  return after.lapses === LAPSE_THRESHOLD && before?.lapses !== LAPSE_THRESHOLD;
 }

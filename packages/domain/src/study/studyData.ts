@@ -1,6 +1,7 @@
 import type { DayTotals, LogEntry, QuizAttempt } from './log';
 import type { SavedWord } from './savedWords';
 import type { Card } from './scheduler';
+import { isCustomWordId } from './wordIds';
 
 export interface KnownWord {
   markedAt: number;
@@ -32,7 +33,12 @@ export function hasMetWord(data: Pick<StudyData, 'cards' | 'knownWords'>, wordId
   return data.cards.has(wordId) || data.knownWords.has(wordId);
 }
 
-/** The cards that take part in Review and Quiz: all but those of known words. */
+/**
+ * The cards that take part in Review and Quiz: all but those of known words, and of custom words
+ * that one device deleted while another graded them.
+ */
 export function listActiveCards(data: StudyData): Card[] {
-  return [...data.cards.values()].filter((card) => !data.knownWords.has(card.wordId));
+  return [...data.cards.values()].filter(
+    ({ wordId }) => !data.knownWords.has(wordId) && (!isCustomWordId(wordId) || data.savedWords.has(wordId)),
+  );
 }

@@ -17,7 +17,7 @@ export interface StudyMoment extends Moment {
   studyDay: number;
 }
 
-export function getWallClockStudyDay({ at, utcOffsetMinutes }: Moment): number {
+function getWallClockStudyDay({ at, utcOffsetMinutes }: Moment): number {
   return Math.floor((at + utcOffsetMinutes * MINUTE_MS - STUDY_DAY_START_HOUR * HOUR_MS) / DAY_MS);
 }
 

@@ -65,6 +65,7 @@ export interface SyncResponse {
   refused: { index: number; reason: string }[];
   /** Records newer than the request's cursor, and the stored version of each change that lost or was restamped. */
   records: SyncRecord[];
+  /** Lower than the request's cursor when the server has lost records, as after a restore from a backup. */
   cursor: number;
   hasMore: boolean;
 }

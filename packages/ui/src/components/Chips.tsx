@@ -56,7 +56,7 @@ export function ChipGroup<Value extends string | number>({
     </Row>
   );
   return isScrolling ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
       {chips}
     </ScrollView>
   ) : (

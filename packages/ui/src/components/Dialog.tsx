@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../tokens';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -17,9 +18,13 @@ interface DialogProps {
 
 /** A question with two answers, open for as long as it is rendered. */
 export function Dialog({ title, message, confirmButton, cancelLabel, onCancel, children }: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <Overlay label={title} onDismiss={onCancel}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <Overlay label={title} onDismiss={onCancel} style={{ paddingTop: insets.top }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+      >
         <Card kind="study" style={styles.dialog}>
           <Text variant="heading" role="heading">
             {title}

@@ -33,7 +33,10 @@ export async function authorizeCaller(
     if (endpoint.access === 'admin') checkAdminToken(context.settings.ADMIN_TOKEN, token);
     return { address, sessionToken: token };
   }
-  const uid = await authenticateSession(context, token);
+  const uid = await authenticateSession(context, token).catch(async (error: unknown) => {
+    await context.consumeRateLimit('requestsByAddress', address);
+    throw error;
+  });
   await context.consumeRateLimit('requestsByUser', uid);
   return { address, uid, sessionToken: token };
 }

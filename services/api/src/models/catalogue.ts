@@ -3,7 +3,7 @@ import type { CatalogueEntries } from '@rootling/domain';
 import { sql } from 'kysely';
 import type { Database } from './schema';
 
-export const CATALOGUE_COLLECTIONS = ['words', 'morphemes', 'grammarItems'] as const;
+const CATALOGUE_COLLECTIONS = ['words', 'morphemes', 'grammarItems'] as const;
 
 export interface StoredCatalogue {
   revision: number;

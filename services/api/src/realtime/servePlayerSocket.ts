@@ -77,6 +77,8 @@ export function servePlayerSocket(
   socket.on('error', (error) => context.logger.debug({ err: error }, 'battle socket error'));
   socket.on('close', () => {
     clearInterval(heartbeatTimer);
-    enqueueTask(() => battles.disconnectPlayer(connection));
+    // The latest ping may simply not have been answered yet.
+    const silentForMs = Math.max(0, missedHeartbeatCount - 1) * HEARTBEAT_INTERVAL_MS;
+    enqueueTask(() => battles.disconnectPlayer(connection, silentForMs));
   });
 }

@@ -2,6 +2,7 @@ import { endpoints, type Endpoint, type EndpointName } from '@rootling/domain/co
 import { Router } from 'express';
 import { authorizeCaller } from '../middleware/authorizeCaller';
 import { readInput } from '../middleware/readInput';
+import { sendMedia } from '../middleware/sendMedia';
 import type { ServerContext } from '../services/context';
 import { createAdminHandlers } from './admin';
 import { createAuthHandlers } from './auth';
@@ -35,8 +36,7 @@ export function createApiRouter(context: ServerContext): Router {
       const caller = await authorizeCaller(context, endpoint, request);
       const input = await readInput(endpoint, request, response);
       const output = await handler(input, caller, request.file?.buffer);
-      if (endpoint.replyType)
-        response.type(endpoint.replyType).set('Cache-Control', 'public, max-age=86400').send(output);
+      if (endpoint.replyType) sendMedia(request, response, endpoint.replyType, output as Uint8Array);
       else response.set('Cache-Control', 'no-store').json(output);
     });
   }

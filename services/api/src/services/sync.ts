@@ -48,9 +48,11 @@ export async function syncRecords(
   const { changes, refused } = parseSyncChanges(request.changes, source);
   const { previousRevision, writes, corrections } = await pushChanges(context, uid, changes);
 
+  if (request.cursor > previousRevision) return { acknowledged: [], refused, records: [], cursor: 0, hasMore: false };
+
   // A device that was up to date lacks only its own changes, so there is nothing to read for it.
   const page =
-    request.cursor >= previousRevision
+    request.cursor === previousRevision
       ? { records: [], cursor: previousRevision + writes.length, hasMore: false }
       : await pullRecords(context, uid, request.cursor);
 

@@ -1,5 +1,5 @@
 import { Screen, ScrollContent } from '@rootling/ui';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useOptionalContent } from '../../hooks/useContent';
 import { useObservable } from '../../hooks/useObservable';
@@ -15,8 +15,14 @@ export function PendingScreen({ hasFailed, onRetry }: { hasFailed: boolean; onRe
 
 /** Renders a screen that needs the catalogue once that has loaded. */
 export function ContentGate({ children }: { children: ReactNode }): ReactNode {
-  const { library } = useServices();
+  const { account, library } = useServices();
   const content = useOptionalContent();
   const hasLoadFailed = useObservable(library.hasLoadFailed);
-  return content ? children : <PendingScreen hasFailed={hasLoadFailed} onRetry={() => void library.loadContent()} />;
+  // The key restarts an open review or quiz when the account changes, so that it cannot grade the next learner's cards.
+  const { ownerId } = useObservable(account.workspace);
+  return content ? (
+    <Fragment key={ownerId}>{children}</Fragment>
+  ) : (
+    <PendingScreen hasFailed={hasLoadFailed} onRetry={() => void library.loadContent()} />
+  );
 }

@@ -2,7 +2,7 @@ import { IconButton, TextField, VERBATIM_INPUT_PROPS, type TextFieldProps } from
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export function SearchField({ icon = 'search', ...props }: TextFieldProps): ReactElement {
+export function SearchField({ icon = 'search', trailing, ...props }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const clearButton = (
     <IconButton icon="close-circle" kind="plain" label={t('common.clear')} onPress={() => props.onChangeText?.('')} />
@@ -12,7 +12,7 @@ export function SearchField({ icon = 'search', ...props }: TextFieldProps): Reac
       {...VERBATIM_INPUT_PROPS}
       icon={icon}
       enterKeyHint="search"
-      trailing={props.value ? clearButton : undefined}
+      trailing={props.value ? clearButton : trailing}
       {...props}
     />
   );

@@ -8,12 +8,12 @@ import { saveNote } from '../../services/study/savedWords';
 interface NoteSheetProps {
   wordId: string;
   onClose: () => void;
-  /** Shown above the field. */
-  children?: ReactNode;
+  /** Shown above the field. It gets the text typed so far. */
+  renderHeader?: (note: string) => ReactNode;
 }
 
 /** Edits a word's note. Closing the sheet in any way keeps what was typed. */
-export function NoteSheet({ wordId, onClose, children }: NoteSheetProps): ReactElement {
+export function NoteSheet({ wordId, onClose, renderHeader }: NoteSheetProps): ReactElement {
   const { t } = useTranslation();
   const store = useStudyStore();
   const [initialNote] = useState(store.data.savedWords.get(wordId)?.note ?? '');
@@ -30,7 +30,7 @@ export function NoteSheet({ wordId, onClose, children }: NoteSheetProps): ReactE
       closeLabel={t('common.close')}
       onClose={note === initialNote ? onClose : saveAndClose}
     >
-      {children}
+      {renderHeader?.(note)}
       <TextField
         label={t('note.title')}
         placeholder={t('note.placeholder')}

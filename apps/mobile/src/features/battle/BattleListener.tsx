@@ -1,4 +1,4 @@
-import { Dialog, useToast } from '@rootling/ui';
+import { useToast } from '@rootling/ui';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
@@ -6,7 +6,7 @@ import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useObservable } from '../../hooks/useObservable';
 import { useSession } from '../../hooks/useSession';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useStudySettings } from '../../hooks/useStudy';
+import { Invitation } from './Invitation';
 
 function useBattleConnection(): void {
   const { battles, isOnline } = useServices();
@@ -28,7 +28,6 @@ export function BattleListener(): ReactElement | null {
   const navigation = useStackNavigation();
   const showToast = useToast();
   const { battles } = useServices();
-  const { displayLang } = useStudySettings();
   const {
     activity,
     challengers: [challenger],
@@ -42,14 +41,5 @@ export function BattleListener(): ReactElement | null {
   });
   useEffect(() => handleStageChange(), [activity.stage]);
 
-  if (!challenger) return null;
-  return (
-    <Dialog
-      title={t('battle.invitationTitle', { handle: challenger.handle })}
-      message={t('battle.invitationHelp', { rating: challenger.rating })}
-      confirmButton={{ label: t('battle.accept'), onPress: () => battles.acceptChallenge(challenger, displayLang) }}
-      cancelLabel={t('battle.decline')}
-      onCancel={() => battles.declineChallenge(challenger)}
-    />
-  );
+  return challenger ? <Invitation challenger={challenger} /> : null;
 }

@@ -27,7 +27,7 @@ export function MatchResult({ result }: { result: ServerMessageOf<'result'> }): 
       { kind: 'battle', topic: '', items: result.wordIds.length, correct: result.correctCount },
       result.battleId,
     );
-    void account.refresh();
+    void account.refreshAccount();
   }, [account, store, result]);
 
   return (

@@ -17,7 +17,7 @@ interface Pronunciation {
   stopRecording: () => void;
 }
 
-function waitFor(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -34,7 +34,10 @@ export function usePronunciation(wordId: string): Pronunciation {
   const attempt = useMutation({
     async mutationFn(release: Promise<void>) {
       await recorder.startRecording();
-      await Promise.all([waitFor(MIN_RECORDING_MS), Promise.race([release, waitFor(MAX_RECORDING_MS)])]);
+      await Promise.all([
+        waitForDuration(MIN_RECORDING_MS),
+        Promise.race([release, waitForDuration(MAX_RECORDING_MS)]),
+      ]);
       const file = await recorder.stopRecording();
       setIsRecording(false);
       const result = await account.callEndpoint(

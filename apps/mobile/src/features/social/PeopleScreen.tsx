@@ -23,7 +23,7 @@ function PersonRow({ user: { uid, handle, rating, isFollowed } }: { user: UserPa
   const toggle = useMutation({
     mutationFn: () => account.callEndpoint(isFollowed ? 'unfollowUser' : 'followUser', { uid }),
     onSuccess: () =>
-      Promise.all([queryClient.invalidateQueries({ queryKey: USER_LISTS_QUERY_KEY }), account.refresh()]),
+      Promise.all([queryClient.invalidateQueries({ queryKey: USER_LISTS_QUERY_KEY }), account.refreshAccount()]),
     onError: (error) => showToast({ message: formatError(error), tone: 'danger' }),
   });
   const button = (

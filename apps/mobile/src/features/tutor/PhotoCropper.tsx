@@ -44,7 +44,7 @@ export function PhotoCropper({ photo, area, onChange }: PhotoCropperProps): Reac
   );
   const width = photo.width * scale;
   const height = photo.height * scale;
-  const shadeWidths = {
+  const overlayWidths = {
     borderLeftWidth: area.left * width,
     borderTopWidth: area.top * height,
     borderRightWidth: (1 - area.right) * width,
@@ -55,7 +55,7 @@ export function PhotoCropper({ photo, area, onChange }: PhotoCropperProps): Reac
     <GestureHandlerRootView style={styles.frame}>
       <View style={{ width, height }}>
         <Image source={{ uri: photo.uri }} aria-label={t('photo.image')} style={{ width, height }} />
-        <View style={[StyleSheet.absoluteFill, styles.shade, shadeWidths]}>
+        <View style={[StyleSheet.absoluteFill, styles.overlay, overlayWidths]}>
           <View style={styles.selection} />
         </View>
         {CORNERS.map(([horizontalEdge, verticalEdge]) => {
@@ -73,7 +73,7 @@ export function PhotoCropper({ photo, area, onChange }: PhotoCropperProps): Reac
                 testID={`crop-${verticalEdge}-${horizontalEdge}`}
                 style={[styles.handle, { left: area[horizontalEdge] * width, top: area[verticalEdge] * height }]}
               >
-                <View style={styles.knob} />
+                <View style={styles.handleIndicator} />
               </View>
             </GestureDetector>
           );
@@ -85,7 +85,7 @@ export function PhotoCropper({ photo, area, onChange }: PhotoCropperProps): Reac
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   frame: { alignSelf: 'center', padding: sizes.touchTarget / 2 },
-  shade: { borderColor: colors.backdrop },
+  overlay: { borderColor: colors.backdrop },
   selection: { flex: 1, borderWidth: 2, borderColor: colors.accent },
   handle: {
     position: 'absolute',
@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: {
+  handleIndicator: {
     width: 24,
     height: 24,
     borderRadius: 12,

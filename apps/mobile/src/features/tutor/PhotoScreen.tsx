@@ -8,6 +8,7 @@ import { StackHeader } from '../../components/common/Headers';
 import { WordRow } from '../../components/words/WordRow';
 import type { ScreenProps } from '../../constants/routes';
 import { useServices } from '../../context/ServicesContext';
+import { useContent } from '../../hooks/useContent';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStudy, useStudySettings, useStudyStore } from '../../hooks/useStudy';
 import type { CropArea } from '../../services/interfaces';
@@ -16,12 +17,16 @@ import { AiStatus } from './AiStatus';
 import { PhotoCropper } from './PhotoCropper';
 import { AI_TIMEOUT_MS, useAiRequests } from './useAiRequests';
 
-function PhotoResult({ reply: { questions, words } }: { reply: EndpointOutput<'createPhotoQuestions'> }): ReactElement {
+function PhotoResult({ reply }: { reply: EndpointOutput<'createPhotoQuestions'> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const store = useStudyStore();
   const { data } = useStudy();
+  const { catalogue } = useContent();
+  // A newer server can know words that this release of the app cannot show.
+  const words = reply.words.filter((wordId) => catalogue.getWord(wordId));
+  const questions = reply.questions.filter(({ wordId }) => words.includes(wordId));
   const header = <StackHeader title={t('photo.title')} />;
   const newWordIds = words.filter((wordId) => !hasMetWord(data, wordId) && !data.savedWords.has(wordId));
 

@@ -20,8 +20,9 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStudySettings } from '../../hooks/useStudy';
+import type { Photo } from '../../services/interfaces';
 import { AiStatus } from './AiStatus';
-import { PhotoButton } from './PhotoButton';
+import { PhotoSources } from './PhotoSources';
 import { SuggestedQuestions } from './SuggestedQuestions';
 import { AI_TIMEOUT_MS, useAiRequests } from './useAiRequests';
 
@@ -69,11 +70,13 @@ export function TutorChat({
   initialWordId: string | undefined;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { account } = useServices();
   const { displayLang } = useStudySettings();
   const { runRequest } = useAiRequests();
   const scrollView = useRef<ScrollView>(null);
   const [text, setText] = useState('');
+  const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
   const currentWordId = exchanges.flatMap((exchange) => exchange.wordIds.slice(0, 1)).at(-1) ?? initialWordId;
 
@@ -101,8 +104,14 @@ export function TutorChat({
     if (question.trim() && !request.isPending) request.mutate(question);
   }
 
+  function openPhoto(photo: Photo): void {
+    setIsChoosingPhoto(false);
+    navigation.push('Photo', photo);
+  }
+
   const footer = (
     <>
+      {isChoosingPhoto && <PhotoSources onPick={openPhoto} />}
       <AiStatus error={request.error} />
       <Row>
         <Column isFlexible>
@@ -125,7 +134,12 @@ export function TutorChat({
             onPress={() => askQuestion(text)}
           />
         ) : (
-          <PhotoButton />
+          <IconButton
+            icon="camera"
+            kind="filled"
+            label={t('photo.title')}
+            onPress={() => setIsChoosingPhoto(!isChoosingPhoto)}
+          />
         )}
       </Row>
     </>

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AccountGate } from '../../components/common/AccountGate';
 import { StackHeader, TabHeader } from '../../components/common/Headers';
 import type { ScreenProps } from '../../constants/routes';
-import { useSession } from '../../hooks/useSession';
 import { TutorChat } from './TutorChat';
 
 function GatedChat({ header, wordId }: { header: ReactNode; wordId?: string }): ReactElement {
   const { t } = useTranslation();
-  const uid = useSession()?.profile.uid;
   return (
     <AccountGate header={header} icon="chatbubble-ellipses-outline" message={t('tutor.signInReason')}>
-      <TutorChat key={uid} header={header} initialWordId={wordId} />
+      <TutorChat header={header} initialWordId={wordId} />
     </AccountGate>
   );
 }

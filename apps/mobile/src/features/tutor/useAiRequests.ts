@@ -16,7 +16,8 @@ interface AiRequests {
 
 export function useAiRequests(): AiRequests {
   const { account, getMoment } = useServices();
-  const usage = useSession()?.profile.aiUsage;
+  const profile = useSession()?.profile;
+  const usage = profile?.aiUsage;
   // Renders again on focus, when the UTC day may have turned.
   useIsFocused();
   const countRemaining = (): number => (usage ? countAiRequestsLeft(usage, getMoment().at) : 0);
@@ -28,10 +29,11 @@ export function useAiRequests(): AiRequests {
       if (countRemaining() === 0) throw new ApiError('ai_limit_reached', 'The stored AI request count is at the limit');
       const reply = await sendRequest().catch(async (error: unknown) => {
         // Another device has used the rest, so the stored count is out of date.
-        if (error instanceof ApiError && error.code === 'ai_limit_reached') await account.refresh();
+        if (error instanceof ApiError && error.code === 'ai_limit_reached') await account.refreshAccount();
         throw error;
       });
-      await account.updateProfile({ aiUsage: reply.aiUsage });
+      // The server keeps the true count, so failing to store it is no reason to discard the reply.
+      await account.updateProfile({ uid: profile?.uid, aiUsage: reply.aiUsage }).catch(() => undefined);
       return reply;
     },
   };

@@ -9,7 +9,7 @@ import { useSearchIndex } from '../../hooks/useSearchIndex';
 
 interface CustomWordSheetProps {
   text: string;
-  onAddWord: (wordId: string) => void;
+  onAddWord: (wordId: string, note: string) => void;
   onClose: () => void;
 }
 
@@ -25,28 +25,33 @@ export function CustomWordSheet({ text, onAddWord, onClose }: CustomWordSheetPro
     async queryFn() {
       const reply = await api.callEndpoint('lookUpWord', { q: text });
       // An editor has added the word since the last update. Once downloaded, it appears as the suggestion.
-      if (reply.word) await library.refresh();
+      if (reply.word) await library.refreshContent();
       return reply;
     },
   });
 
-  return (
-    <NoteSheet wordId={createCustomWordId(text)} onClose={onClose}>
-      {lookup.isPending && <Spinner label={t('common.loading')} />}
-      {lookup.isError && <Banner tone="warning" icon="cloud-offline-outline" message={t('myWords.lookupOffline')} />}
-      {lookup.isSuccess && !word && <Banner message={t('myWords.noEntry')} />}
-      {lemmas.length > 0 && (
-        <Column gap="sm">
-          <SectionLabel>{t('myWords.didYouMean')}</SectionLabel>
-          <Row isWrapping>
-            {lemmas.map((lemma) => (
-              <Chip key={lemma} onPress={() => onAddWord(lemma)}>
-                {lemma}
-              </Chip>
-            ))}
-          </Row>
-        </Column>
-      )}
-    </NoteSheet>
-  );
+  function renderHeader(note: string): ReactElement {
+    return (
+      <>
+        {' '}
+        {lookup.isPending && <Spinner label={t('common.loading')} />}
+        {lookup.isError && <Banner tone="warning" icon="cloud-offline-outline" message={t('myWords.lookupOffline')} />}
+        {lookup.isSuccess && !word && <Banner message={t('myWords.noEntry')} />}
+        {lemmas.length > 0 && (
+          <Column gap="sm">
+            <SectionLabel>{t('myWords.didYouMean')}</SectionLabel>
+            <Row isWrapping>
+              {lemmas.map((lemma) => (
+                <Chip key={lemma} onPress={() => onAddWord(lemma, note)}>
+                  {lemma}
+                </Chip>
+              ))}
+            </Row>
+          </Column>
+        )}
+      </>
+    );
+  }
+
+  return <NoteSheet wordId={createCustomWordId(text)} onClose={onClose} renderHeader={renderHeader} />;
 }

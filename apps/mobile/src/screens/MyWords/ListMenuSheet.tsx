@@ -11,12 +11,11 @@ import { formatWordsCsv } from '../../services/study/formatWordsCsv';
 interface ListMenuSheetProps {
   /** The list as filtered and sorted. */
   savedWords: SavedWord[];
-  onPaste: () => void;
   onEdit: () => void;
   onClose: () => void;
 }
 
-export function ListMenuSheet({ savedWords, onPaste, onEdit, onClose }: ListMenuSheetProps): ReactElement {
+export function ListMenuSheet({ savedWords, onEdit, onClose }: ListMenuSheetProps): ReactElement {
   const { t } = useTranslation();
   const { exportCsvFile } = useServices();
   const { catalogue, language } = useContent();
@@ -34,18 +33,13 @@ export function ListMenuSheet({ savedWords, onPaste, onEdit, onClose }: ListMenu
     <Sheet title={t('myWords.menu')} closeLabel={t('common.close')} onClose={onClose}>
       <ErrorBanner error={csvExport.error} />
       <RowGroup>
-        <ListRow icon="clipboard-outline" label={t('paste.title')} onPress={onPaste} />
-        {savedWords.length > 0 && (
-          <ListRow
-            icon="share-outline"
-            label={t('myWords.export')}
-            detail={t('myWords.exportHelp', { count: savedWords.length })}
-            onPress={() => csvExport.mutate()}
-          />
-        )}
-        {savedWords.length > 0 && (
-          <ListRow icon="trash-outline" label={t('myWords.deleteWords')} onPress={startEditing} />
-        )}
+        <ListRow
+          icon="share-outline"
+          label={t('myWords.export')}
+          detail={t('myWords.exportHelp', { count: savedWords.length })}
+          onPress={() => csvExport.mutate()}
+        />
+        <ListRow icon="trash-outline" label={t('myWords.deleteWords')} onPress={startEditing} />
       </RowGroup>
     </Sheet>
   );

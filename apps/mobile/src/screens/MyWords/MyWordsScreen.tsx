@@ -15,7 +15,7 @@ import { SearchField } from '../../components/common/SearchField';
 import { useContent } from '../../hooks/useContent';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStudy, useStudyStore } from '../../hooks/useStudy';
-import { saveWords } from '../../services/study/savedWords';
+import { saveNote, saveWords } from '../../services/study/savedWords';
 import { CustomWordSheet } from './CustomWordSheet';
 import { ListMenuSheet } from './ListMenuSheet';
 import { PasteListSheet } from './PasteListSheet';
@@ -48,8 +48,9 @@ export function MyWordsScreen(): ReactElement {
     setFilter('all');
   }
 
-  function addWord(wordId: string): void {
+  function addWord(wordId: string, note = ''): void {
     const isAdded = saveWords(store, [wordId]) > 0;
+    if (note.trim()) saveNote(store, wordId, note);
     showToast({ message: t(isAdded ? 'myWords.added' : 'myWords.alreadySaved', { word: wordId }), tone: 'success' });
     showWholeList();
   }
@@ -69,7 +70,12 @@ export function MyWordsScreen(): ReactElement {
         {isEditing ? (
           <IconButton icon="checkmark" kind="filled" label={t('common.done')} onPress={() => setIsEditing(false)} />
         ) : (
-          <IconButton icon="ellipsis-horizontal" label={t('myWords.menu')} onPress={() => setSheet({ name: 'menu' })} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            isDisabled={wordIds.length === 0}
+            label={t('myWords.menu')}
+            onPress={() => setSheet({ name: 'menu' })}
+          />
         )}
       </TabHeader>
       <SearchField
@@ -79,6 +85,14 @@ export function MyWordsScreen(): ReactElement {
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={submitQuery}
+        trailing={
+          <IconButton
+            icon="clipboard-outline"
+            kind="plain"
+            label={t('paste.title')}
+            onPress={() => setSheet({ name: 'paste', text: '' })}
+          />
+        }
       />
     </>
   );
@@ -160,7 +174,7 @@ export function MyWordsScreen(): ReactElement {
       {sheet?.name === 'menu' && (
         <ListMenuSheet
           savedWords={savedWords}
-          onPaste={() => setSheet({ name: 'paste', text: '' })}
+
           onEdit={() => setIsEditing(true)}
           onClose={() => setSheet(undefined)}
         />

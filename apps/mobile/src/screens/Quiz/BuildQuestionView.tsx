@@ -27,19 +27,19 @@ export function BuildQuestionView({ frame, question, onSubmit }: BuildQuestionVi
     .flatMap((tile) => getMorpheme(tile) ?? [])
     .map((morpheme) => getShortMeaning(morpheme, language));
 
-  function renderTile(tile: Segment, index: number, location: 'slot' | 'supply'): ReactElement {
+  function renderTile(tile: Segment, index: number, location: 'slot' | 'pool'): ReactElement {
     const tone = getMorpheme(tile)?.kind ?? 'neutral';
-    const isInSupply = location === 'supply';
-    const isUsed = isInSupply && placedTiles.includes(tile);
+    const isInPool = location === 'pool';
+    const isUsed = isInPool && placedTiles.includes(tile);
     return (
       <Tile
         key={index}
         tone={tone}
-        disabled={isAnswered || isUsed || (isInSupply && isComplete)}
+        disabled={isAnswered || isUsed || (isInPool && isComplete)}
         onPress={() =>
-          setPlacedTiles(isInSupply ? [...placedTiles, tile] : placedTiles.filter((other) => other !== tile))
+          setPlacedTiles(isInPool ? [...placedTiles, tile] : placedTiles.filter((other) => other !== tile))
         }
-        style={[styles.tile, isInSupply && styles.supplyTile, isUsed && styles.usedTile]}
+        style={[styles.tile, isInPool && styles.poolTile, isUsed && styles.usedTile]}
       >
         <Text variant="heading" color={tone}>
           {tile.text}
@@ -73,7 +73,7 @@ export function BuildQuestionView({ frame, question, onSubmit }: BuildQuestionVi
     <QuestionFrame {...frame} question={question} prompt={prompt} actions={checkButton}>
       {!isAnswered && (
         <Row role="group" aria-label={t('search.parts')} isWrapping>
-          {question.tiles.map((tile, index) => renderTile(tile, index, 'supply'))}
+          {question.tiles.map((tile, index) => renderTile(tile, index, 'pool'))}
         </Row>
       )}
     </QuestionFrame>
@@ -82,7 +82,7 @@ export function BuildQuestionView({ frame, question, onSubmit }: BuildQuestionVi
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { flexGrow: 1, minWidth: 64, minHeight: sizes.button },
-  supplyTile: { minWidth: '30%' },
+  poolTile: { minWidth: '30%' },
   usedTile: { opacity: 0.25 },
   emptySlot: { borderWidth: 1, borderStyle: 'dashed', borderRadius: radii.row, borderColor: colors.outline },
 }));

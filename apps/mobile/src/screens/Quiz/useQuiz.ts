@@ -1,9 +1,12 @@
 import {
   createSilentQuestion,
   generateQuiz,
+  groupByKeys,
   isResponseCorrect,
   QUIZ_LENGTH,
+  selectPracticeWords,
   selectQuizWords,
+  type Card,
   type Question,
   type QuestionContext,
   type QuestionResponse,
@@ -17,6 +20,8 @@ import type { CardMove } from '../../services/study/cards';
 import { finishOpenQuiz, saveQuizAnswer } from '../../services/study/quizAnswers';
 
 export interface Answer {
+  wordId: string;
+  cardBefore: Card | undefined;
   response: QuestionResponse;
   isCorrect: boolean;
 }
@@ -46,10 +51,10 @@ export function useQuiz({ wordIds, isPractice = false, photoQuestions }: StackRo
     getNote: (wordId) => store.data.savedWords.get(wordId)?.note,
   };
 
+  const selectWords = isPractice ? selectPracticeWords : selectQuizWords;
   const [questions, setQuestions] = useState(
     () =>
-      photoQuestions ??
-      generateQuiz(selectQuizWords(store.data, store.getNow(), random, wordIds), QUIZ_LENGTH, context),
+      photoQuestions ?? generateQuiz(selectWords(store.data, store.getNow(), random, wordIds), QUIZ_LENGTH, context),
   );
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<Answer[]>([]);
@@ -68,7 +73,22 @@ export function useQuiz({ wordIds, isPractice = false, photoQuestions }: StackRo
     const isCorrect = isResponseCorrect(question, response);
     saveQuizAnswer(store, { kind: photoQuestions ? 'photo' : 'vocab', isPractice }, question.wordId, isCorrect);
     playHaptic(isCorrect ? 'success' : 'error');
-    setAnswers([...answers, { response, isCorrect }]);
+    setAnswers([
+      ...answers,
+      { wordId: question.wordId, cardBefore: store.data.cards.get(question.wordId), response, isCorrect },
+    ]);
+  }
+
+  function finishQuiz(): void {
+    finishOpenQuiz(store);
+    setMoves(
+      [...groupByKeys(answers, ({ wordId }) => [wordId])].map(([wordId, wordAnswers]) => ({
+        wordId,
+        isPassed: wordAnswers.every(({ isCorrect }) => isCorrect),
+        before: wordAnswers[0]?.cardBefore,
+        after: store.data.cards.get(wordId),
+      })),
+    );
   }
 
   function replaceSpellingQuestion(): void {
@@ -81,12 +101,12 @@ export function useQuiz({ wordIds, isPractice = false, photoQuestions }: StackRo
     );
     const newQuestions = questions.flatMap((other, index) => (index === questionIndex ? (replacement ?? []) : other));
     setQuestions(newQuestions);
-    if (questionIndex === newQuestions.length) setMoves(finishOpenQuiz(store));
+    if (questionIndex === newQuestions.length) finishQuiz();
   }
 
   function goForward(): void {
     setQuestionIndex(questionIndex + 1);
-    if (questionIndex + 1 === questions.length) setMoves(finishOpenQuiz(store));
+    if (questionIndex + 1 === questions.length) finishQuiz();
   }
 
   return {

@@ -16,17 +16,17 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   const { wordIds } = route.params;
   const review = useReview(wordIds);
-  const { step, stepIndex, stepCount, isRevealed, grade } = review;
+  const { step, stepIndex, stepCount, isRevealed, gradeStep } = review;
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
   useKeyboardShortcuts({
-    ' ': step && review.reveal,
-    1: () => grade('again'),
-    2: () => grade('hard'),
-    3: () => grade('good'),
-    4: () => grade('easy'),
-    z: review.undo,
+    ' ': step && review.revealAnswer,
+    1: () => gradeStep('again'),
+    2: () => gradeStep('hard'),
+    3: () => gradeStep('good'),
+    4: () => gradeStep('easy'),
+    z: review.undoLastGrade,
   });
 
   if (stepCount === 0) return <NothingDue wordIds={wordIds} />;
@@ -37,15 +37,15 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
         icon="arrow-undo"
         label={t('common.undo')}
         isDisabled={review.moves.length === 0}
-        onPress={review.undo}
+        onPress={review.undoLastGrade}
       />
     </RunHeader>
   );
   const footer = step && (
     <TapGuard step={`${stepIndex} ${isRevealed}`}>
-      {!isRevealed && <Button label={t('review.reveal')} onPress={review.reveal} />}
-      {isRevealed && step.isRepeat && <Button label={t('common.continue')} onPress={() => grade('good')} />}
-      {isRevealed && !step.isRepeat && <GradeButtons wordId={step.wordId} onGrade={grade} />}
+      {!isRevealed && <Button label={t('review.reveal')} onPress={review.revealAnswer} />}
+      {isRevealed && step.isRepeat && <Button label={t('common.continue')} onPress={() => gradeStep('good')} />}
+      {isRevealed && !step.isRepeat && <GradeButtons wordId={step.wordId} onGrade={gradeStep} />}
     </TapGuard>
   );
 
@@ -65,8 +65,8 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
               wordId={step.wordId}
               isRevealed={isRevealed}
               remainingCount={stepCount - stepIndex - 1}
-              onReveal={review.reveal}
-              onGrade={grade}
+              onReveal={review.revealAnswer}
+              onGrade={gradeStep}
             />
           </ScrollContent>
         </Screen>

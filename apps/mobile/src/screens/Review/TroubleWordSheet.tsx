@@ -22,10 +22,15 @@ export function TroubleWordSheet({ wordId, onClose }: { wordId: string; onClose:
         })
       : [];
   });
-  return (
-    <NoteSheet wordId={wordId} onClose={onClose}>
-      <Text>{t('review.troubleHelp')}</Text>
-      {hint ? <Banner icon="bulb-outline" message={hint} /> : null}
-    </NoteSheet>
-  );
+  function renderHeader(): ReactElement {
+    return (
+      <>
+        {' '}
+        <Text>{t('review.troubleHelp')}</Text>
+        {hint ? <Banner icon="bulb-outline" message={hint} /> : null}
+      </>
+    );
+  }
+
+  return <NoteSheet wordId={wordId} onClose={onClose} renderHeader={renderHeader} />;
 }

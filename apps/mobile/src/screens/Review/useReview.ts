@@ -26,10 +26,10 @@ export interface Review {
   moves: GradedMove[];
   /** The word that has just reached its 8th lapse. */
   troubleWordId: string | undefined;
-  reveal: () => void;
+  revealAnswer: () => void;
   /** On a repeat, any grade only moves on. */
-  grade: (grade: Grade) => void;
-  undo: () => void;
+  gradeStep: (grade: Grade) => void;
+  undoLastGrade: () => void;
   dismissTroubleWord: () => void;
 }
 
@@ -81,9 +81,9 @@ export function useReview(wordIds: string[] | undefined): Review {
     isRevealed,
     moves,
     troubleWordId,
-    reveal: () => setIsRevealed(true),
-    grade: gradeStep,
-    undo: undoLastGrade,
+    revealAnswer: () => setIsRevealed(true),
+    gradeStep,
+    undoLastGrade,
     dismissTroubleWord: () => setTroubleWordId(undefined),
   };
 }

@@ -63,7 +63,7 @@ export function AccountRows({ sync }: { sync: SyncScheduler }): ReactElement {
           icon={syncStatus.icon}
           label={t('account.syncNow')}
           detail={syncStatus.label}
-          onPress={() => void account.refresh()}
+          onPress={() => void account.refreshAccount()}
         />
         <ListRow
           icon="log-out-outline"

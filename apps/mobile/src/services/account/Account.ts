@@ -86,6 +86,11 @@ export class Account {
     const { uid } = session.profile;
     const current = this.workspace.get();
     finishOpenQuiz(current.store);
+    if (current.sync && current.ownerId !== uid) {
+      // The previous account leaves the device, unless that would lose changes that it could not send.
+      await current.sync.syncNow();
+      if (current.store.records.tables.pendingRecords.size === 0) await this.signOut();
+    }
     const store = current.ownerId === uid ? current.store : await openStudyStore(this.adapters, uid);
     await this.credentials.update({ session });
     const sync = await this.activateAccountStore(uid, store);
@@ -118,7 +123,7 @@ export class Account {
   }
 
   /** Syncs and fetches the profile. It never rejects: the sync status shows any failure. */
-  async refresh(): Promise<void> {
+  async refreshAccount(): Promise<void> {
     if (!this.session) return trimLog(this.guestStore.records, 'guest');
     await Promise.allSettled([
       this.workspace.get().sync?.syncNow(),

@@ -1,4 +1,4 @@
-import { MAX_SYNC_CHANGES, shouldReplace, type SyncRecord, type SyncResponse } from '@rootling/domain';
+import { MAX_SYNC_CHANGES, RECORD_KINDS, shouldReplace, type SyncRecord, type SyncResponse } from '@rootling/domain';
 import type { LocalRecord } from '../storage/format';
 import type { RecordStore, Transaction } from '../storage/RecordStore';
 import { isLocalTotals, trimLog } from '../storage/trimLog';
@@ -38,6 +38,17 @@ function planResponse(
   };
 }
 
+/** Queues everything again, so that a server restored from a backup gets back what it has lost. */
+function planFullResync({ tables }: RecordStore): Transaction {
+  const records = RECORD_KINDS.flatMap((kind) => tables.listRecords(kind)).filter(
+    (record) => !record.isPending && !isLocalTotals(record),
+  );
+  return {
+    records: records.map((record, index) => ({ ...record, changeId: `resent-${index}`, isPending: true })),
+    state: { syncCursor: 0, needsFullPull: true },
+  };
+}
+
 /** Pushes every pending change and pulls every newer record. Refused changes stay pending, and their count is returned. */
 export async function syncRecords(
   records: RecordStore,
@@ -51,13 +62,14 @@ export async function syncRecords(
   let hasMore: boolean;
   do {
     const { needsFullPull, syncCursor } = records.state;
+    const cursor = needsFullPull ? 0 : syncCursor;
     const response = await sendRequest({
-      cursor: needsFullPull ? 0 : syncCursor,
+      cursor,
       changes: batch.map(({ isPending, ...change }) => change),
     });
     for (const { index } of response.refused) refusedRecords.add(batch[index]);
 
-    const transaction = planResponse(records, batch, response);
+    const transaction = response.cursor < cursor ? planFullResync(records) : planResponse(records, batch, response);
     if (transaction.records?.length || needsFullPull || response.cursor !== syncCursor) {
       records.commit(transaction);
       trimLog(records, 'account');

@@ -16,6 +16,7 @@ export class BattleClient {
   private socket: BattleSocket | undefined;
   /** Either the silence timeout or the reconnection delay. */
   private timer: ReturnType<typeof setTimeout> | undefined;
+  private isLeavePending = false;
   private reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
 
   constructor(private readonly adapters: Pick<Adapters, 'openBattleSocket' | 'getMoment'>) {}
@@ -83,10 +84,11 @@ export class BattleClient {
     );
   }
 
-  /** When connected, the server answers with the result. Otherwise the match is forfeited by its timeout. */
+  /** When connected, the server answers with the result. Otherwise the client leaves as soon as it reconnects. */
   leaveMatch(): void {
-    if (this.state.get().connection === 'open') this.socket?.send({ type: 'leave' });
-    else this.dismissActivity();
+    this.isLeavePending = this.state.get().connection !== 'open';
+    if (this.isLeavePending) this.dismissActivity();
+    else this.socket?.send({ type: 'leave' });
   }
 
   dismissActivity(): void {
@@ -110,8 +112,11 @@ export class BattleClient {
     this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
     this.watchForSilence();
     this.state.set(applyServerMessage(this.state.get(), message, this.adapters.getMoment().at));
+    if (message.type !== 'ready') return;
+
     const { activity } = this.state.get();
-    if (message.type === 'ready' && !message.battleId && activity.stage === 'match')
+    if (this.isLeavePending) this.leaveMatch();
+    else if (!message.battleId && activity.stage === 'match')
       this.socket?.send({ type: 'getResult', battleId: activity.battleId });
   }
 

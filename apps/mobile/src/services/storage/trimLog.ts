@@ -2,7 +2,7 @@ import { sumDayTotals, type DayTotals } from '@rootling/domain';
 import type { LocalRecord } from './format';
 import type { RecordStore } from './RecordStore';
 
-export const MAX_LOG_ENTRIES = 20_000;
+const MAX_LOG_ENTRIES = 20_000;
 
 /** Totals of trimmed entries stay on this device: another device derives its own from the server's full log. */
 const LOCAL_TOTALS_PREFIX = 'local:';

@@ -16,9 +16,15 @@ import { Observable } from '../Observable';
 import type { LocalState } from '../storage/format';
 import type { RecordStore } from '../storage/RecordStore';
 
-/** A new value for one record. A null `value` deletes it. */
+/** A new value for one record. A null `value` deletes it. `at` is when the learner acted, if that was earlier. */
 export type Change = {
-  [Kind in RecordKind]: { kind: Kind; key: string; value: RecordValues[Kind] | null; provisional?: boolean };
+  [Kind in RecordKind]: {
+    kind: Kind;
+    key: string;
+    value: RecordValues[Kind] | null;
+    provisional?: boolean;
+    at?: number;
+  };
 }[RecordKind];
 
 export type Undo = () => void;
@@ -71,17 +77,22 @@ export class StudyStore {
   /** Commits `changes` atomically. Undoing them is a later change of its own, so it also holds after a sync. */
   applyChanges(changes: readonly Change[], state?: Partial<LocalState>): Undo {
     const { tables } = this.records;
-    const { at } = this.device.getMoment();
+    const now = this.device.getMoment().at;
     const inverseChanges = changes.map(
       ({ kind, key }) => ({ kind, key, value: tables.getRecord({ kind, key })?.value ?? null }) as Change,
     );
-    const records = changes.map((change) => ({
-      ...change,
-      provisional: change.provisional ?? false,
-      updatedAt: getNextTimestamp(tables.getRecord(change), at),
-      changeId: this.device.createId(),
-      isPending: true,
-    }));
+    const records = changes.map(({ at = now, provisional = false, ...change }) => {
+      const current = tables.getRecord(change);
+      // Replacing an unsent deletion, the change must also replace what that deletion was meant to remove.
+      const isReplacingDeletion = current?.isPending && current.value === null;
+      return {
+        ...change,
+        provisional: provisional && !isReplacingDeletion,
+        updatedAt: getNextTimestamp(current, at),
+        changeId: this.device.createId(),
+        isPending: true,
+      };
+    });
     this.records.commit({ records, state });
     return () => void this.applyChanges(inverseChanges);
   }

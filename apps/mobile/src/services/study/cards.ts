@@ -33,7 +33,7 @@ export function planAnswer(
     before,
     after,
     changes: [
-      { kind: 'card', key: wordId, value: after },
+      { kind: 'card', key: wordId, value: after, at: moment.at },
       store.createLogChange(wordId, grade, after.intervalDays, moment),
     ],
   };

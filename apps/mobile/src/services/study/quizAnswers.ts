@@ -1,6 +1,6 @@
 import { decideQuizGrade, groupByKeys, type QuizAttempt } from '@rootling/domain';
 import type { OpenQuiz } from '../storage/format';
-import { planAnswer, type CardMove } from './cards';
+import { planAnswer } from './cards';
 import type { Change, StudyStore } from './StudyStore';
 
 export type QuizMode = Omit<OpenQuiz, 'answers'>;
@@ -25,15 +25,14 @@ export function saveAttempt(store: StudyStore, attempt: Omit<QuizAttempt, 'at'>,
 }
 
 /** Applies the saved answers, one grade a word. The same transaction clears them, so they are applied exactly once. */
-export function finishOpenQuiz(store: StudyStore): CardMove[] {
+export function finishOpenQuiz(store: StudyStore): void {
   const quiz = store.records.state.openQuiz;
-  if (!quiz) return [];
+  if (!quiz) return;
 
   const correctCount = quiz.answers.filter((answer) => answer.isCorrect).length;
   const changes = [
     createAttemptChange(store, { kind: quiz.kind, topic: '', items: quiz.answers.length, correct: correctCount }),
   ];
-  const moves: CardMove[] = [];
   for (const [wordId, answers] of groupByKeys(quiz.answers, (answer) => [answer.wordId])) {
     const moment = answers.at(-1)?.moment ?? store.getNow();
     const isPassed = answers.every((answer) => answer.isCorrect);
@@ -41,10 +40,7 @@ export function finishOpenQuiz(store: StudyStore): CardMove[] {
     const grade = quiz.isPractice
       ? undefined
       : decideQuizGrade(store.data.cards.get(wordId), isPassed, moment.studyDay, dayLog);
-    const { changes: answerChanges, before, after } = planAnswer(store, wordId, grade, moment);
-    changes.push(...answerChanges);
-    moves.push({ wordId, isPassed, before, after });
+    changes.push(...planAnswer(store, wordId, grade, moment).changes);
   }
   store.applyChanges(changes, { openQuiz: null });
-  return moves;
 }

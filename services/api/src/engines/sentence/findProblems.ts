@@ -40,6 +40,8 @@ export default async function findProblems(text: string): Promise<FoundProblem[]
 
   // The learner rules come first because their explanations are more specific.
   const candidates = [...findLearnerProblems(text), ...harperProblems];
-  const changes = candidates.filter((problem) => isVisibleChange(text, problem) && !overlapsSplitContraction(text, problem));
+  const changes = candidates.filter(
+    (problem) => isVisibleChange(text, problem) && !overlapsSplitContraction(text, problem),
+  );
   return removeOverlaps(changes).sort((first, second) => first.start - second.start);
 }

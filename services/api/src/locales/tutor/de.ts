@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'unbekannt',
   noRelatives: 'keine in diesem Wörterbuch',
-  beyond:
+  unsupported:
     'Das kann ich mit dem Wörterbuch nicht beantworten. Zu den Wörtern darin nenne ich dir gern Bedeutung, Wortteile, Herkunft, verwandte Wörter, ein Beispiel oder die Aussprache. Ich kann auch zwei Wörter vergleichen.',
   closestEntry: 'Vielleicht hilft dir dieser Eintrag:',
   keywords: {

@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'unknown',
   noRelatives: 'none in this dictionary',
-  beyond:
+  unsupported:
     'I can’t answer that from the dictionary. I can give the meaning, parts, origin, relatives, an example or the sound of the words in it, or set two of them side by side.',
   closestEntry: 'This entry may help:',
   keywords: {

@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'desconocido',
   noRelatives: 'ninguna palabra en este diccionario',
-  beyond:
+  unsupported:
     'No puedo responder a eso con el diccionario. Sí puedo darte el significado, las partes, el origen, la familia, un ejemplo o la pronunciación de sus palabras, o comparar dos de ellas.',
   closestEntry: 'Quizá te sirva esta entrada:',
   keywords: {

@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'inconnue',
   noRelatives: 'aucun mot dans ce dictionnaire',
-  beyond:
+  unsupported:
     'Le dictionnaire ne me permet pas de répondre. Pour les mots qu’il contient, je peux donner le sens, les éléments, l’origine, la famille, un exemple ou la prononciation, ou encore en comparer deux.',
   closestEntry: 'Cette entrée peut vous aider :',
   keywords: {

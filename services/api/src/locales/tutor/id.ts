@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'tidak diketahui',
   noRelatives: 'tidak ada di kamus ini',
-  beyond:
+  unsupported:
     'Aku tidak menemukan jawabannya di kamus. Untuk kata yang ada di kamus, aku bisa memberi tahu arti, bagian, asal-usul, kata serumpun, contoh, atau pelafalannya, juga membandingkan dua kata.',
   closestEntry: 'Entri ini mungkin membantu:',
   keywords: {

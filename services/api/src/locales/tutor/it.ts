@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'sconosciuta',
   noRelatives: 'nessuna parola in questo dizionario',
-  beyond:
+  unsupported:
     'Con il dizionario non posso rispondere a questa domanda. Delle parole che contiene posso darti il significato, le parti, l’origine, la famiglia, un esempio o la pronuncia, oppure metterne due a confronto.',
   closestEntry: 'Questa voce potrebbe aiutarti:',
   keywords: {

@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: '不明',
   noRelatives: 'この辞書にはありません',
-  beyond:
+  unsupported:
     'その質問には、辞書の情報ではお答えできません。辞書にある単語なら、意味・パーツ・語源・関連語・例文・発音の説明や、2つの単語の比較ができます。',
   closestEntry: 'こちらが参考になるかもしれません。',
   keywords: {

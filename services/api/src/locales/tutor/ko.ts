@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: '알 수 없음',
   noRelatives: '이 사전에는 없어요',
-  beyond:
+  unsupported:
     '그 질문은 사전만으로는 답하기 어려워요. 사전에 있는 단어라면 뜻, 구성, 어원, 관련 단어, 예문, 발음을 알려 드리거나 두 단어를 비교해 드릴 수 있어요.',
   closestEntry: '이 내용이 도움이 될 수 있어요.',
   keywords: {

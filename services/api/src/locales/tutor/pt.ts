@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'desconhecida',
   noRelatives: 'nenhuma palavra neste dicionário',
-  beyond:
+  unsupported:
     'Não consigo responder a isso com o dicionário. Posso dar o significado, as partes, a origem, a família, um exemplo ou a pronúncia das palavras que estão nele, ou comparar duas delas.',
   closestEntry: 'Este verbete pode ajudar:',
   keywords: {

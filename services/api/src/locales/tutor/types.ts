@@ -14,8 +14,8 @@ export interface TutorLocale {
   unknownOrigin: string;
   noRelatives: string;
   /** Says that the question is beyond the dictionary, and what can be asked. */
-  beyond: string;
-  /** Introduces the entry that follows `beyond`. */
+  unsupported: string;
+  /** Introduces the entry that follows `unsupported`. */
   closestEntry: string;
   /**
    * Lower-case text that signals a topic. In a language with spaces it matches at the start of a word, and a trailing

@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: 'chưa rõ',
   noRelatives: 'không có trong từ điển này',
-  beyond:
+  unsupported:
     'Mình không tìm được câu trả lời trong từ điển. Với các từ có trong đó, mình có thể cho bạn biết nghĩa, cấu tạo, nguồn gốc, từ cùng gốc, ví dụ, cách phát âm, hoặc so sánh hai từ với nhau.',
   closestEntry: 'Mục từ này có thể giúp bạn:',
   keywords: {

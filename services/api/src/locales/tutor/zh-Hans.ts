@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: '不详',
   noRelatives: '本词典暂未收录',
-  beyond:
+  unsupported:
     '这个问题超出了词典的范围。对于词典收录的单词，我可以讲解释义、构词、词源、同根词、例句和发音，也可以对比两个词。',
   closestEntry: '这个词条也许对你有帮助：',
   keywords: {

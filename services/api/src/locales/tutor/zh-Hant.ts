@@ -14,7 +14,7 @@ export default {
   },
   unknownOrigin: '不詳',
   noRelatives: '本字典尚未收錄',
-  beyond:
+  unsupported:
     '這個問題超出了字典的範圍。只要是字典收錄的單字，我都能說明字義、結構、字源、相關單字、例句和發音，也可以比較兩個字。',
   closestEntry: '這個條目也許對你有幫助：',
   keywords: {

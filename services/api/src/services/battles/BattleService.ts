@@ -63,20 +63,21 @@ export class BattleService {
 
   async connectPlayer(connection: PlayerConnection): Promise<void> {
     const { uid } = connection;
-    const { connectionId, battleId } = await this.changeLobby((lobby) => lobby.connectPlayer(uid));
+    const { connectionId, battleId, challengers } = await this.changeLobby((lobby) => lobby.connectPlayer(uid));
     this.broadcastMessage({ type: 'connected', uid, connectionId });
     this.connections.set(uid, { connection, connectionId });
     connection.send({ type: 'ready', battleId });
+    for (const challenger of challengers) connection.send({ type: 'challenged', challenger });
     if (battleId) this.sendToMatch(uid, connectionId, { type: 'reconnect' });
   }
 
-  async disconnectPlayer(connection: PlayerConnection): Promise<void> {
+  async disconnectPlayer(connection: PlayerConnection, silentForMs: number): Promise<void> {
     const connectionId = this.findConnectionId(connection);
     if (connectionId === undefined) return;
     this.connections.delete(connection.uid);
     // The lobby goes first, so that a match made for this player in the meantime learns of the drop too.
     await this.changeLobby((lobby) => lobby.disconnectPlayer(connection.uid, connectionId)).finally(() =>
-      this.sendToMatch(connection.uid, connectionId, { type: 'disconnect' }),
+      this.sendToMatch(connection.uid, connectionId, { type: 'disconnect', silentForMs }),
     );
   }
 

@@ -10,7 +10,7 @@ import {
   type Match,
   type Pair,
 } from '@rootling/domain';
-import type { ServerMessage, ServerMessageOf } from '@rootling/domain/contracts';
+import type { BattlePlayer, ServerMessage, ServerMessageOf } from '@rootling/domain/contracts';
 import { abortBattles, insertBattles } from '../../models/battles';
 import { isFollowing } from '../../models/follows';
 import {
@@ -31,6 +31,10 @@ import type { ServerContext } from '../context';
 const MAX_MATCHES_PER_PASS = 50;
 
 type SearchEndReason = ServerMessageOf<'searchEnded'>['reason'];
+
+function getPublicFields({ uid, handle, rating }: Presence): BattlePlayer {
+  return { uid, handle, rating };
+}
 
 function createEntrant({ uid, handle, rating, language, settings }: Presence): Entrant {
   const studySettings = settings ?? DEFAULT_SETTINGS;
@@ -54,10 +58,16 @@ export class LobbyTransaction {
     private readonly serverId: number,
   ) {}
 
-  async connectPlayer(uid: string): Promise<{ connectionId: number; battleId: string | null }> {
+  async connectPlayer(
+    uid: string,
+  ): Promise<{ connectionId: number; battleId: string | null; challengers: BattlePlayer[] }> {
     await this.cancelSearch(uid);
     const connectionId = await insertPresence(this.transaction, uid, this.serverId);
-    return { connectionId, battleId: (await findPresence(this.transaction, uid))?.battleId ?? null };
+    return {
+      connectionId,
+      battleId: (await findPresence(this.transaction, uid))?.battleId ?? null,
+      challengers: (await listChallengers(this.transaction, [uid])).map(getPublicFields),
+    };
   }
 
   async disconnectPlayer(uid: string, connectionId: number): Promise<void> {
@@ -93,7 +103,7 @@ export class LobbyTransaction {
     await startWaiting(this.transaction, { ...player, challengedUid: opponentUid });
     this.messages.push({
       uid: opponentUid,
-      message: { type: 'challenged', challenger: { uid, handle: player.handle, rating: player.rating } },
+      message: { type: 'challenged', challenger: getPublicFields(player) },
     });
   }
 

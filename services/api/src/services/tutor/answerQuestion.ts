@@ -19,11 +19,11 @@ function answerFromCatalogue(
   language: Language,
 ): Omit<TutorAnswer, 'wordIds'> {
   if (!parsed.isAnswerable) {
-    const { beyond, closestEntry } = TUTOR_LOCALES[language];
+    const { unsupported, closestEntry } = TUTOR_LOCALES[language];
     const entries = describeEntries(catalogue, parsed, ['meaning', 'example'], language);
     return {
-      source: 'beyond',
-      answer: [beyond, ...(entries.length > 0 ? [closestEntry, ...entries] : [])].join('\n\n'),
+      source: 'unsupported',
+      answer: [unsupported, ...(entries.length > 0 ? [closestEntry, ...entries] : [])].join('\n\n'),
     };
   }
   const defaultTopics = parsed.words.length > 1 ? COMPARISON_TOPICS : TUTOR_TOPICS;

@@ -29,7 +29,8 @@ function formatPart(morpheme: Morpheme, language: Language): string {
 
 function describeWord(catalogue: Catalogue, word: Word, topics: readonly TutorTopic[], language: Language): string {
   const { terms, labels, unknownOrigin } = TUTOR_LOCALES[language];
-  const road = word.origin.map(({ lang, form }) => `${form} (${terms.origins[lang]})`).join(' > ') || unknownOrigin;
+  const originChain =
+    word.origin.map(({ lang, form }) => `${form} (${terms.origins[lang]})`).join(' > ') || unknownOrigin;
   const facts: Record<TutorTopic, string> = {
     meaning:
       language === 'en' ? word.definition.en : `${localizeText(word.definition, language)} (${word.definition.en})`,
@@ -38,7 +39,7 @@ function describeWord(catalogue: Catalogue, word: Word, topics: readonly TutorTo
       .listParts(word)
       .map((part) => formatPart(part, language))
       .join(' + '),
-    origin: `${road}. ${word.story}`,
+    origin: `${originChain}. ${word.story}`,
     example: word.example,
     relatives: formatLemmas(listRelatives(catalogue, word, MAX_LISTED_WORDS), language),
   };
