@@ -24,16 +24,17 @@ test.describe('the word page', () => {
       await expect(getText(page, text)).toBeVisible();
   });
 
-  for (const [reducedMotion, duration] of [
-    ['no-preference', '0.3s'],
-    ['reduce', '0s'],
+  for (const [reducedMotion, isAnimated] of [
+    ['no-preference', true],
+    ['reduce', false],
   ] as const) {
-    test(`comes apart in ${duration} when reduced motion is ${reducedMotion}`, async ({ page }) => {
+    test(`comes apart with motion: ${isAnimated}, when reduced motion is ${reducedMotion}`, async ({ page }) => {
       await page.emulateMedia({ reducedMotion });
 
       await openApp(page, { path: '/word/inspect' });
 
-      await expect(getButton(page, /^Root spect/).locator('..')).toHaveCSS('animation-duration', duration);
+      const chip = getButton(page, /^Root spect/).locator('..');
+      await expect(chip).toHaveCSS('transform', isAnimated ? 'matrix(1, 0, 0, 1, 0, 0)' : 'none');
     });
   }
 

@@ -10,5 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-// expo-audio has no mock of its own and fails on import. The tests hand in a speaker and a microphone.
+// These two lack native mocks and fail on import. The tests hand in a speaker, a microphone and reminders.
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({}));

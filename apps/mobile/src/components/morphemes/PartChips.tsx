@@ -1,19 +1,19 @@
 import { getShortMeaning, hyphenateForm, type Word } from '@rootling/domain';
 import { MOTION_DURATION_MS, Row, SectionLabel, Text, Tile } from '@rootling/ui';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import { Animated, Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useContent } from '../../hooks/useContent';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 
 /** Each chip starts up in the headword and slides down and apart into its position. */
-function getSplitAnimation(index: number): CSSAnimationProperties {
+function getSplitStyle(progress: Animated.Value, index: number): Animated.WithAnimatedObject<ViewStyle> {
+  const interpolateOffset = (start: number): Animated.AnimatedInterpolation<number> =>
+    progress.interpolate({ inputRange: [0, 1], outputRange: [start, 0] });
   return {
-    animationName: {
-      from: { opacity: 0, transform: [{ translateX: -48 * index }, { translateY: -40 }, { scale: 0.7 }] },
-    },
-    animationDuration: MOTION_DURATION_MS,
+    opacity: progress,
+    transform: [{ translateX: interpolateOffset(-48 * index) }, { translateY: interpolateOffset(-40) }],
   };
 }
 
@@ -22,6 +22,16 @@ export function PartChips({ word }: { word: Word }): ReactElement {
   const { catalogue, language } = useContent();
   const navigation = useStackNavigation();
   const isMotionReduced = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: MOTION_DURATION_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [progress]);
+
   return (
     <Row align="stretch" isWrapping>
       {word.segments.map(({ text, morphemeId }, index) => {
@@ -32,7 +42,7 @@ export function PartChips({ word }: { word: Word }): ReactElement {
         return (
           <Animated.View
             key={`${word.id} ${index}`}
-            style={[styles.chip, !isMotionReduced && getSplitAnimation(index)]}
+            style={[styles.chip, !isMotionReduced && getSplitStyle(progress, index)]}
           >
             <Tile tone={kind} style={styles.chip} onPress={() => navigation.push('Morpheme', { morphemeId: id })}>
               <SectionLabel color={kind} face="regular">

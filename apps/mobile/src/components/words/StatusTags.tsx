@@ -20,7 +20,6 @@ export function StatusTag({ status }: { status: WordStatus }): ReactElement {
 
 /** When a word is next due, or its status where that says more. */
 export function DueTag({ wordId }: { wordId: string }): ReactElement {
-  const { t } = useTranslation();
   const { formatDueIn } = useFormat();
   const { data, now } = useStudy();
   const status = getWordStatus(data, wordId);

@@ -1,7 +1,6 @@
 import { Banner, Button, IconButton, Screen, ScrollContent, Text } from '@rootling/ui';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { RunHeader } from '../../components/common/Headers';
 import { TapGuard } from '../../components/common/TapGuard';
 import type { ScreenProps } from '../../constants/routes';
@@ -17,9 +16,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { wordIds } = route.params;
   const review = useReview(wordIds);
   const { step, stepIndex, stepCount, isRevealed, gradeStep } = review;
-  const scrollView = useRef<ScrollView>(null);
 
-  useEffect(() => scrollView.current?.scrollTo({ y: 0, animated: false }), [stepIndex]);
   useKeyboardShortcuts({
     ' ': step && review.revealAnswer,
     1: () => gradeStep('again'),
@@ -53,7 +50,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
     <>
       {step ? (
         <Screen header={header} footer={footer}>
-          <ScrollContent ref={scrollView}>
+          <ScrollContent>
             {wordIds && <Banner icon="bookmark" message={t('review.listOnly')} />}
             {review.dueCount > review.batchSize && (
               <Text variant="small" color="neutral" isCentered>
