@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '@rootling/dev-server';
 import { getFixturePath } from './support/fixtures';
@@ -6,13 +5,15 @@ import { getFixturePath } from './support/fixtures';
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: Math.min(3, availableParallelism()),
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Each test loads the app anew, and compressing it every time would only cost CPU.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     isMobile: true,
     locale: 'en-US',
     timezoneId: 'UTC',
@@ -21,8 +22,12 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: findChromium(),
-      // The microphone is denied until a test grants it, and then plays this file.
       args: [
+        // Otherwise Chromium starts a renderer for its address bar in every context.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+        '--disable-gpu',
+        // The microphone is denied until a test grants it, and then plays this file.
+
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-audio-capture=${getFixturePath('benevolent.wav')}%noloop`,
       ],
