@@ -213,7 +213,7 @@ export default {
   },
   myWords: {
     title: 'Meine Wörter',
-    field: 'Suchen oder hinzufügen',
+    field: 'Suchen, hinzufügen',
     add: '„{{word}}“ hinzufügen',
     added: '„{{word}}“ hinzugefügt',
     alreadySaved: '„{{word}}“ ist schon in deiner Liste',

@@ -221,7 +221,7 @@ export default {
   },
   myWords: {
     title: 'Mis palabras',
-    field: 'Busca o añade una palabra',
+    field: 'Buscar o añadir',
     add: 'Añadir «{{word}}»',
     added: 'Se añadió «{{word}}»',
     alreadySaved: '«{{word}}» ya está en tu lista',

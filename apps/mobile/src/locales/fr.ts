@@ -224,7 +224,7 @@ export default {
   },
   myWords: {
     title: 'Mes mots',
-    field: 'Chercher ou ajouter un mot',
+    field: 'Chercher ou ajouter',
     add: 'Ajouter « {{word}} »',
     added: '« {{word}} » ajouté',
     alreadySaved: '« {{word}} » est déjà dans votre liste',

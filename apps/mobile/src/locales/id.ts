@@ -207,7 +207,7 @@ export default {
   },
   myWords: {
     title: 'Kosakataku',
-    field: 'Cari atau tambah kata',
+    field: 'Cari atau tambah',
     add: 'Tambah “{{word}}”',
     added: '“{{word}}” ditambahkan',
     alreadySaved: '“{{word}}” sudah ada di daftarmu',

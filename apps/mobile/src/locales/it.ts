@@ -221,7 +221,7 @@ export default {
   },
   myWords: {
     title: 'Le mie parole',
-    field: 'Cerca o aggiungi una parola',
+    field: 'Cerca o aggiungi',
     add: 'Aggiungi “{{word}}”',
     added: 'Hai aggiunto “{{word}}”',
     alreadySaved: '“{{word}}” è già nella tua lista',

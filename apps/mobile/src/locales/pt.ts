@@ -221,7 +221,7 @@ export default {
   },
   myWords: {
     title: 'Minhas palavras',
-    field: 'Buscar ou adicionar palavra',
+    field: 'Buscar ou adicionar',
     add: 'Adicionar “{{word}}”',
     added: 'Você adicionou “{{word}}”',
     alreadySaved: '“{{word}}” já está na sua lista',

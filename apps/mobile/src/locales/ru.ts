@@ -229,7 +229,7 @@ export default {
   },
   myWords: {
     title: 'Мои слова',
-    field: 'Найти или добавить слово',
+    field: 'Найти или добавить',
     add: 'Добавить «{{word}}»',
     added: 'Слово «{{word}}» добавлено',
     alreadySaved: 'Слово «{{word}}» уже есть в списке',
