@@ -20,6 +20,7 @@ import { TabHeader } from '../../components/common/Headers';
 import { ErrorBanner, LoadingState, OfflineState } from '../../components/common/States';
 import { UserRow } from '../../components/common/UserRow';
 import { useServices } from '../../context/ServicesContext';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { useObservable } from '../../hooks/useObservable';
 import { useSession } from '../../hooks/useSession';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -64,7 +65,7 @@ function OpponentChoices(): ReactElement {
           onPress={() => navigation.navigate('People', { list: 'following' })}
         />
       }
-      onEndReached={() => following.hasNextPage && !following.isFetching && void following.fetchNextPage()}
+      onEndReached={() => loadNextPage(following)}
       renderItem={({ item }) => (
         <UserRow
           handle={item.handle}

@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/common/Headers';
 import { ErrorBanner, ErrorState, LoadingState } from '../../components/common/States';
 import { UserRow } from '../../components/common/UserRow';
 import { useServices } from '../../context/ServicesContext';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { useFormat } from '../../hooks/useFormat';
 import { useSession } from '../../hooks/useSession';
 
@@ -93,7 +94,7 @@ function Rankings({ header, profile }: { header: ReactNode; profile: Profile }):
         data={ranking.data?.pages.flatMap((page) => page.entries) ?? []}
         ListHeaderComponent={filters}
         ListEmptyComponent={renderEmptyState()}
-        onEndReached={() => ranking.hasNextPage && !ranking.isFetching && void ranking.fetchNextPage()}
+        onEndReached={() => loadNextPage(ranking)}
         renderItem={({ item }) => renderRow(item.handle, item)}
       />
     </Screen>

@@ -10,6 +10,7 @@ import { ErrorState, LoadingState } from '../../components/common/States';
 import { UserRow } from '../../components/common/UserRow';
 import type { ScreenProps } from '../../constants/routes';
 import { useServices } from '../../context/ServicesContext';
+import { loadNextPage } from '../../hooks/loadNextPage';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFormat } from '../../hooks/useFormat';
 import { USER_LISTS_QUERY_KEY, useUserList } from '../../hooks/useUserList';
@@ -79,7 +80,7 @@ export function PeopleScreen({ route }: ScreenProps<'People'>): ReactElement {
         data={users.data ?? []}
         keyExtractor={({ uid }) => uid}
         ListEmptyComponent={renderEmptyState()}
-        onEndReached={() => users.hasNextPage && !users.isFetching && void users.fetchNextPage()}
+        onEndReached={() => loadNextPage(users)}
         renderItem={({ item }) => <PersonRow user={item} />}
       />
     </Screen>
